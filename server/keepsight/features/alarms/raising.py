@@ -1,0 +1,60 @@
+"""The one way in which an alarm is created."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from keepsight.clock import get_current_time
+from keepsight.features.alarms.models import Alarm, AlarmType
+from keepsight.features.devices.models import Device
+from keepsight.signals import Signal
+
+OVERSPEED_REPEAT_INTERVAL = timedelta(minutes=10)
+DEVICE_ALARM_REPEAT_INTERVAL = timedelta(seconds=60)
+
+alarm_raised = Signal[Alarm]()
+
+
+@dataclass(frozen=True, slots=True)
+class AlarmLocation:
+    lat: float
+    lon: float
+    fix_at: datetime
+
+
+def raise_alarm(
+    session: Session,
+    *,
+    device: Device,
+    alarm_type: AlarmType,
+    ts: datetime,
+    location: AlarmLocation | None = None,
+    place_name: str | None = None,
+    speed_kmh: float | None = None,
+) -> Alarm:
+    """Store an alarm. Without `location` it takes the device's last known position, if there is one."""
+    alarm = Alarm(
+        device_id=device.id,
+        type=alarm_type,
+        ts=ts,
+        lat=location.lat if location else device.state.lat,
+        lon=location.lon if location else device.state.lon,
+        fix_at=location.fix_at if location else device.state.fix_at,
+        place_name=place_name,
+        speed_kmh=speed_kmh,
+    )
+    session.add(alarm)
+    session.flush()
+    alarm_raised.send(session, alarm)
+    return alarm
+
+
+def is_repeated_alarm(session: Session, *, device: Device, alarm_type: AlarmType) -> bool:
+    """Return whether `device` raised `alarm_type` so recently that another report is the same alarm."""
+    interval = OVERSPEED_REPEAT_INTERVAL if alarm_type is AlarmType.OVERSPEED else DEVICE_ALARM_REPEAT_INTERVAL
+    recent_alarms = select(Alarm.id).where(
+        Alarm.device_id == device.id, Alarm.type == alarm_type, Alarm.created_at > get_current_time() - interval
+    )
+    return session.scalar(recent_alarms.limit(1)) is not None

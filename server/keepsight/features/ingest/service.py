@@ -1,0 +1,159 @@
+"""Applies a batch of telemetry to positions, device states and alarms."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, contains_eager
+
+from keepsight.database import equals_any
+from keepsight.features.alarms.raising import AlarmLocation, is_repeated_alarm, raise_alarm
+from keepsight.features.devices.models import Device, DeviceState
+from keepsight.features.devices.status import build_last_position, publish_device_statuses
+from keepsight.features.events.service import Event, publish_device_events
+from keepsight.features.ingest.fix_quality import AcceptedFix, accept_fix, get_movement_status, is_latest_fix
+from keepsight.features.ingest.position_writer import PositionRow, write_positions
+from keepsight.features.ingest.telemetry import ReceivedTelemetry, Telemetry
+from keepsight.features.positions.models import BatteryReading
+from keepsight.features.units.models import HardwareUnit
+from keepsight.jobs.queue import enqueue_job
+from keepsight.metrics import DROPPED_FIXES
+
+CHECK_FIXES_JOB = "check_fixes"
+STATUS_FIELDS = ("battery", "signal", "gps_fixed", "ignition_on", "armed", "fuel_cut", "external_power")
+
+
+@dataclass
+class BatchChanges:
+    position_rows: list[PositionRow] = field(default_factory=list)
+    battery_readings: dict[tuple[UUID, datetime], int] = field(default_factory=dict)
+    moved_devices: set[Device] = field(default_factory=set)
+    status_changed_devices: set[Device] = field(default_factory=set)
+
+
+def ingest_telemetry(session: Session, reports: Sequence[ReceivedTelemetry]) -> None:
+    """Apply `reports` in their order of arrival."""
+    devices = _lock_device_states(session, unit_ids={report.unit_id for report in reports})
+    changes = BatchChanges()
+    for unit_id, received_at, telemetry in reports:
+        _update_unit(session, unit_id, telemetry)
+        device = devices.get(unit_id)
+        # A frame belongs to the binding that existed when it arrived.
+        if device and device.created_at <= received_at:
+            _apply_telemetry(session, changes, device, received_at, telemetry)
+        elif telemetry.fix:
+            DROPPED_FIXES.labels(reason="unbound").inc()
+
+    write_positions(session, changes.position_rows)
+    _write_battery_readings(session, changes.battery_readings)
+    publish_device_statuses(session, changes.status_changed_devices)
+    _publish_positions(session, changes.moved_devices)
+    if changes.moved_devices:
+        enqueue_job(session, CHECK_FIXES_JOB, [str(device.id) for device in changes.moved_devices])
+
+
+def _lock_device_states(session: Session, *, unit_ids: set[str]) -> dict[str, Device]:
+    devices = session.scalars(
+        select(Device)
+        .join(Device.state)
+        .options(contains_eager(Device.state))
+        .where(equals_any(Device.unit_id, unit_ids))
+        .order_by(Device.id)
+        .with_for_update(of=DeviceState)
+        .execution_options(populate_existing=True)
+    )
+    return {device.unit_id: device for device in devices}
+
+
+def _update_unit(session: Session, unit_id: str, telemetry: Telemetry) -> None:
+    if telemetry.imei:
+        session.execute(update(HardwareUnit).where(HardwareUnit.id == unit_id).values(imei=telemetry.imei))
+    if telemetry.declared_capabilities is not None:
+        capabilities = sorted(capability.value for capability in telemetry.declared_capabilities)
+        session.execute(
+            update(HardwareUnit).where(HardwareUnit.id == unit_id).values(declared_capabilities=capabilities)
+        )
+
+
+def _apply_telemetry(
+    session: Session, changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry
+) -> None:
+    accepted = accept_fix(telemetry.fix, received_at=received_at) if telemetry.fix else None
+    _apply_status(changes, device, received_at, telemetry)
+    if accepted:
+        _apply_fix(changes, device, accepted)
+    for alarm_type in telemetry.alarm_types:
+        if not is_repeated_alarm(session, device=device, alarm_type=alarm_type):
+            raise_alarm(
+                session,
+                device=device,
+                alarm_type=alarm_type,
+                ts=received_at,
+                location=AlarmLocation(accepted.fix.lat, accepted.fix.lon, accepted.ts) if accepted else None,
+                speed_kmh=accepted.fix.speed_kmh if accepted else None,
+            )
+
+
+def _apply_status(changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry) -> None:
+    state = device.state
+    state.last_seen_at = max(state.last_seen_at, received_at)
+    if telemetry.ignition_on is not None:
+        state.ignition_reported_at = received_at
+    if telemetry.battery is not None and telemetry.battery != state.battery:
+        changes.battery_readings[device.id, received_at] = telemetry.battery
+        _mark_stats_stale(device, received_at)
+    for name in STATUS_FIELDS:
+        value = getattr(telemetry, name)
+        if value is not None and value != getattr(state, name):
+            setattr(state, name, value)
+            changes.status_changed_devices.add(device)
+
+
+def _apply_fix(changes: BatchChanges, device: Device, accepted: AcceptedFix) -> None:
+    state, fix = device.state, accepted.fix
+    is_latest = is_latest_fix(accepted, latest_ts=state.fix_at, is_latest_time_estimated=state.is_fix_time_estimated)
+    ignition_on = state.ignition_on if fix.ignition_on is None else fix.ignition_on
+    status = get_movement_status(speed_kmh=fix.speed_kmh, ignition_on=ignition_on, device_type=device.type)
+    changes.position_rows.append(
+        PositionRow(
+            device_id=device.id,
+            ts=accepted.ts,
+            lat=fix.lat,
+            lon=fix.lon,
+            speed_kmh=fix.speed_kmh,
+            heading=fix.heading,
+            accuracy_m=fix.accuracy_m,
+            source=fix.source,
+            status=status,
+            is_late=not is_latest,
+        )
+    )
+    _mark_stats_stale(device, accepted.ts)
+    if is_latest:
+        state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
+        state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
+        state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
+        changes.moved_devices.add(device)
+
+
+def _mark_stats_stale(device: Device, ts: datetime) -> None:
+    local_date = ts.astimezone(ZoneInfo(device.time_zone)).date()
+    if local_date not in device.state.stale_stat_dates:
+        device.state.stale_stat_dates = [*device.state.stale_stat_dates, local_date]
+
+
+def _write_battery_readings(session: Session, readings: dict[tuple[UUID, datetime], int]) -> None:
+    if readings:
+        rows = [{"device_id": device_id, "ts": ts, "battery": battery} for (device_id, ts), battery in readings.items()]
+        session.execute(insert(BatteryReading).on_conflict_do_nothing(), rows)
+
+
+def _publish_positions(session: Session, devices: set[Device]) -> None:
+    positions = filter(None, (build_last_position(device.state) for device in devices))
+    publish_device_events(
+        session, [Event(type="position", device_id=position.device_id, payload=position) for position in positions]
+    )

@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from keepsight.features.positions.models import Position
+from keepsight.features.purges.models import PendingPurge
+from keepsight.integrations import get_integrations
+from keepsight.jobs.queue import enqueue_job
+
+PURGE_JOB = "run_purges"
+
+
+def get_device_key_prefix(device_id: UUID) -> str:
+    return f"devices/{device_id}"
+
+
+def schedule_device_purge(session: Session, *, device_id: UUID) -> None:
+    session.add(PendingPurge(key_prefix=get_device_key_prefix(device_id), device_id=device_id))
+    enqueue_job(session, PURGE_JOB)
+
+
+def schedule_directory_purge(session: Session, *, key_prefix: str) -> None:
+    """Delete the storage directory `key_prefix` if this transaction commits."""
+    session.add(PendingPurge(key_prefix=key_prefix))
+    enqueue_job(session, PURGE_JOB)
+
+
+def run_pending_purges(session: Session) -> None:
+    for purge in session.scalars(select(PendingPurge).with_for_update(skip_locked=True)).all():
+        if purge.device_id:
+            session.execute(delete(Position).where(Position.device_id == purge.device_id))
+        get_integrations().storage.delete_directory(purge.key_prefix)
+        session.delete(purge)

@@ -1,0 +1,13 @@
+from datetime import timedelta
+
+from sqlalchemy.orm import Session
+
+from keepsight.features.purges import service
+from keepsight.jobs.queue import register_job
+from keepsight.jobs.timers import register_timer
+
+
+@register_job(service.PURGE_JOB)
+@register_timer(timedelta(minutes=5))
+def run_purges(session: Session) -> None:
+    service.run_pending_purges(session)

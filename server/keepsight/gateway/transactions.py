@@ -1,0 +1,31 @@
+import asyncio
+from collections.abc import Callable
+from typing import TypeVar
+
+import psycopg
+import structlog
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
+
+from keepsight.database import open_transaction
+
+RETRY_DELAY_S = 0.5
+
+ResultT = TypeVar("ResultT")
+
+logger = structlog.get_logger(__name__)
+
+
+async def run_transaction(operation: Callable[[Session], ResultT]) -> ResultT:
+    """Run `operation` in a thread. Repeat it until the database is reachable and no deadlock aborts it."""
+
+    def run_operation() -> ResultT:
+        with open_transaction() as session:
+            return operation(session)
+
+    while True:
+        try:
+            return await asyncio.to_thread(run_operation)
+        except (OperationalError, psycopg.OperationalError) as error:
+            logger.warning("transaction_retry", error_type=type(error).__name__)
+            await asyncio.sleep(RETRY_DELAY_S)

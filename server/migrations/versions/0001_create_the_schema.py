@@ -1,0 +1,336 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "gateways",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gateways")),
+    )
+    op.create_table(
+        "pending_purges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key_prefix", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_purges")),
+    )
+    op.create_table(
+        "positions",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("speed_kmh", sa.Double(), nullable=False),
+        sa.Column("heading", sa.Integer(), nullable=False),
+        sa.Column("accuracy_m", sa.Integer(), nullable=False),
+        sa.Column(
+            "source", sa.Enum("gps", "lbs", "wifi", name="positionsource", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("moving", "stopped", "ignitionOff", name="movementstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("device_id", "ts", name=op.f("pk_positions")),
+        postgresql_partition_by="RANGE (ts)",
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("address", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pet_discoverable", sa.Boolean(), nullable=False),
+        sa.Column("units", sa.Enum("metric", "imperial", name="units", native_enum=False, length=32), nullable=False),
+        sa.Column("muted_alarm_types", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "hardware_units",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column(
+            "protocol", sa.Enum("gt06", "watch", name="wireprotocol", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("wire_id", sa.Text(), nullable=False),
+        sa.Column("imei", sa.Text(), nullable=True),
+        sa.Column("declared_capabilities", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "command_dialect",
+            sa.Enum("concox", "classic", name="commanddialect", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("gateway_id", sa.Uuid(), nullable=True),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gateway_id"], ["gateways.id"], name=op.f("fk_hardware_units_gateway_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hardware_units")),
+    )
+    op.create_index(op.f("ix_hardware_units_gateway_id"), "hardware_units", ["gateway_id"], unique=False)
+    op.create_index(op.f("ix_hardware_units_imei"), "hardware_units", ["imei"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("imei", sa.Text(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("vehicle", "watch", "pet", name="devicetype", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sim_number", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("report_interval", sa.Integer(), nullable=False),
+        sa.Column("overspeed_kmh", sa.Integer(), nullable=False),
+        sa.Column("reject_unknown", sa.Boolean(), nullable=False),
+        sa.Column("lost_mode_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_devices_owner_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["hardware_units.id"], name=op.f("fk_devices_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("unit_id", name=op.f("uq_devices_unit_id")),
+    )
+    op.create_index(op.f("ix_devices_owner_id"), "devices", ["owner_id"], unique=False)
+    op.create_table(
+        "alarms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "fenceIn",
+                "fenceOut",
+                "overspeed",
+                "vibration",
+                "powerCut",
+                "lowBattery",
+                "sos",
+                "schoolLate",
+                "schoolArrive",
+                "schoolLeave",
+                "deviceOffline",
+                name="alarmtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("fix_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("place_name", sa.Text(), nullable=True),
+        sa.Column("speed_kmh", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_alarms_device_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
+    )
+    op.create_index(op.f("ix_alarms_device_id_ts_id"), "alarms", ["device_id", "ts", "id"], unique=False)
+    op.create_table(
+        "battery_readings",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("battery", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_battery_readings_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", "ts", name=op.f("pk_battery_readings")),
+    )
+    op.create_table(
+        "commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("unit_id", sa.Text(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "locate",
+                "cutFuel",
+                "restoreFuel",
+                "arm",
+                "disarm",
+                "restart",
+                "setInterval",
+                "syncNumbers",
+                "syncTimeZone",
+                "classMode",
+                "playRingtone",
+                "sendText",
+                "voice",
+                "comeHome",
+                "correct",
+                "listen",
+                "addFriend",
+                "refuseFriend",
+                "removeFriend",
+                "relayFriendText",
+                "reset",
+                name="commandkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "acked", "failed", "expired", name="commandstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "cancelled",
+                "superseded",
+                "rejected",
+                "unsupported",
+                "noFix",
+                "tooFast",
+                name="commanderror",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "hold_reason",
+            sa.Enum("awaitingFix", "tooFast", "deferredByDevice", name="holdreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("reply_text", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_commands_device_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_commands_sender_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["unit_id"], ["hardware_units.id"], name=op.f("fk_commands_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
+    )
+    op.create_index(
+        op.f("ix_commands_device_id_kind_sequence"), "commands", ["device_id", "kind", "sequence"], unique=False
+    )
+    op.create_index(
+        "ix_commands_pending",
+        "commands",
+        ["unit_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('queued', 'sent')"),
+    )
+    op.create_index(op.f("ix_commands_sender_id"), "commands", ["sender_id"], unique=False)
+    op.create_table(
+        "device_monitors",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("checked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("place_name", sa.Text(), nullable=True),
+        sa.Column("place_entered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("place_left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_device_monitors_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_monitors")),
+    )
+    op.create_table(
+        "device_shares",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "viewer", name="role", native_enum=False, length=32), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_device_shares_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_shares_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("device_id", "user_id", name=op.f("pk_device_shares")),
+    )
+    op.create_index(op.f("ix_device_shares_user_id"), "device_shares", ["user_id"], unique=False)
+    op.create_table(
+        "device_states",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("battery", sa.Integer(), nullable=True),
+        sa.Column("signal", sa.Integer(), nullable=True),
+        sa.Column("gps_fixed", sa.Boolean(), nullable=True),
+        sa.Column("ignition_on", sa.Boolean(), nullable=True),
+        sa.Column("ignition_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("armed", sa.Boolean(), nullable=True),
+        sa.Column("fuel_cut", sa.Boolean(), nullable=True),
+        sa.Column("external_power", sa.Boolean(), nullable=True),
+        sa.Column("fix_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_fix_time_estimated", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("speed_kmh", sa.Double(), nullable=True),
+        sa.Column("heading", sa.Integer(), nullable=True),
+        sa.Column("accuracy_m", sa.Integer(), nullable=True),
+        sa.Column(
+            "source", sa.Enum("gps", "lbs", "wifi", name="positionsource", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("moving", "stopped", "ignitionOff", name="movementstatus", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("stale_stat_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_device_states_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_states")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("device_states")
+    op.drop_index(op.f("ix_device_shares_user_id"), table_name="device_shares")
+    op.drop_table("device_shares")
+    op.drop_table("device_monitors")
+    op.drop_index(op.f("ix_commands_sender_id"), table_name="commands")
+    op.drop_index("ix_commands_pending", table_name="commands", postgresql_where=sa.text("state IN ('queued', 'sent')"))
+    op.drop_index(op.f("ix_commands_device_id_kind_sequence"), table_name="commands")
+    op.drop_table("commands")
+    op.drop_table("battery_readings")
+    op.drop_index(op.f("ix_alarms_device_id_ts_id"), table_name="alarms")
+    op.drop_table("alarms")
+    op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")
+    op.drop_table("devices")
+    op.drop_index(op.f("ix_hardware_units_imei"), table_name="hardware_units")
+    op.drop_index(op.f("ix_hardware_units_gateway_id"), table_name="hardware_units")
+    op.drop_table("hardware_units")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_table("positions")
+    op.drop_table("pending_purges")
+    op.drop_table("gateways")
