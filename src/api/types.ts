@@ -1,0 +1,12 @@
+import type { components } from './schema';
+
+export type Schemas = components['schemas'];
+
+export type Alarm = Schemas['AlarmRead'];
+export type Command = Schemas['CommandRead'];
+export type Device = Schemas['DeviceRead'];
+export type DeviceStatus = Schemas['DeviceStatusRead'];
+export type DeviceType = Schemas['DeviceType'];
+export type Message = Schemas['MessageRead'];
+export type Position = Schemas['PositionRead'];
+export type User = Schemas['UserRead'];
