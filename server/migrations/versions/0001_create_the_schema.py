@@ -152,10 +152,15 @@ def upgrade() -> None:
         sa.Column("fix_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("place_name", sa.Text(), nullable=True),
         sa.Column("speed_kmh", sa.Double(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_alarms_device_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alarms")),
     )
     op.create_index(op.f("ix_alarms_device_id_ts_id"), "alarms", ["device_id", "ts", "id"], unique=False)
+    op.create_index(
+        op.f("ix_alarms_device_id_type_created_at"), "alarms", ["device_id", "type", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_alarms_device_id_type_ts_id"), "alarms", ["device_id", "type", "ts", "id"], unique=False)
     op.create_table(
         "battery_readings",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -308,9 +313,79 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_states")),
     )
+    op.create_table(
+        "alarm_notifications",
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_alarm_notifications_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id", "user_id"],
+            ["device_shares.device_id", "device_shares.user_id"],
+            name=op.f("fk_alarm_notifications_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("alarm_id", "user_id", name=op.f("pk_alarm_notifications")),
+    )
+    op.create_index(
+        op.f("ix_alarm_notifications_device_id_user_id"), "alarm_notifications", ["device_id", "user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alarm_notifications_sent_at_due_at"), "alarm_notifications", ["sent_at", "due_at"], unique=False
+    )
+    op.create_table(
+        "unread_alarms",
+        sa.Column("alarm_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "fenceIn",
+                "fenceOut",
+                "overspeed",
+                "vibration",
+                "powerCut",
+                "lowBattery",
+                "sos",
+                "schoolLate",
+                "schoolArrive",
+                "schoolLeave",
+                "deviceOffline",
+                name="alarmtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alarm_id"], ["alarms.id"], name=op.f("fk_unread_alarms_alarm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id", "user_id"],
+            ["device_shares.device_id", "device_shares.user_id"],
+            name=op.f("fk_unread_alarms_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("alarm_id", "user_id", name=op.f("pk_unread_alarms")),
+    )
+    op.create_index(op.f("ix_unread_alarms_user_id_device_id"), "unread_alarms", ["user_id", "device_id"], unique=False)
+    op.create_index(op.f("ix_unread_alarms_user_id_type_ts"), "unread_alarms", ["user_id", "type", "ts"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_unread_alarms_user_id_type_ts"), table_name="unread_alarms")
+    op.drop_index(op.f("ix_unread_alarms_user_id_device_id"), table_name="unread_alarms")
+    op.drop_table("unread_alarms")
+    op.drop_index(op.f("ix_alarm_notifications_sent_at_due_at"), table_name="alarm_notifications")
+    op.drop_index(op.f("ix_alarm_notifications_device_id_user_id"), table_name="alarm_notifications")
+    op.drop_table("alarm_notifications")
     op.drop_table("device_states")
     op.drop_index(op.f("ix_device_shares_user_id"), table_name="device_shares")
     op.drop_table("device_shares")
@@ -320,6 +395,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_commands_device_id_kind_sequence"), table_name="commands")
     op.drop_table("commands")
     op.drop_table("battery_readings")
+    op.drop_index(op.f("ix_alarms_device_id_type_ts_id"), table_name="alarms")
+    op.drop_index(op.f("ix_alarms_device_id_type_created_at"), table_name="alarms")
     op.drop_index(op.f("ix_alarms_device_id_ts_id"), table_name="alarms")
     op.drop_table("alarms")
     op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")

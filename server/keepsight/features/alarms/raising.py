@@ -44,6 +44,7 @@ def raise_alarm(
         fix_at=location.fix_at if location else device.state.fix_at,
         place_name=place_name,
         speed_kmh=speed_kmh,
+        last_seen_at=device.state.last_seen_at,
     )
     session.add(alarm)
     session.flush()
