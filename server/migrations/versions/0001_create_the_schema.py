@@ -314,6 +314,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_states")),
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("deviceChat", "petFriend", name="threadkind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_device_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_threads_device_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["peer_device_id"], ["devices.id"], name=op.f("fk_threads_peer_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("device_id", "peer_device_id", name=op.f("uq_threads_device_id_peer_device_id")),
+    )
+    op.create_index(op.f("ix_threads_peer_device_id"), "threads", ["peer_device_id"], unique=False)
+    op.create_table(
         "alarm_notifications",
         sa.Column("alarm_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -338,6 +355,45 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_alarm_notifications_sent_at_due_at"), "alarm_notifications", ["sent_at", "due_at"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("voice", "text", name="messagekind", native_enum=False, length=32), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("peaks", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("sent", "delivered", "failed", name="messagestate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("command_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["command_id"], ["commands.id"], name=op.f("fk_messages_command_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("thread_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(op.f("ix_messages_command_id"), "messages", ["command_id"], unique=False)
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_index(op.f("ix_messages_thread_id_sequence"), "messages", ["thread_id", "sequence"], unique=False)
+    op.create_table(
+        "read_markers",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_read_markers_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_index(op.f("ix_read_markers_user_id"), "read_markers", ["user_id"], unique=False)
     op.create_table(
         "unread_alarms",
         sa.Column("alarm_id", sa.Uuid(), nullable=False),
@@ -383,9 +439,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_unread_alarms_user_id_type_ts"), table_name="unread_alarms")
     op.drop_index(op.f("ix_unread_alarms_user_id_device_id"), table_name="unread_alarms")
     op.drop_table("unread_alarms")
+    op.drop_index(op.f("ix_read_markers_user_id"), table_name="read_markers")
+    op.drop_table("read_markers")
+    op.drop_index(op.f("ix_messages_thread_id_sequence"), table_name="messages")
+    op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
+    op.drop_index(op.f("ix_messages_command_id"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_alarm_notifications_sent_at_due_at"), table_name="alarm_notifications")
     op.drop_index(op.f("ix_alarm_notifications_device_id_user_id"), table_name="alarm_notifications")
     op.drop_table("alarm_notifications")
+    op.drop_index(op.f("ix_threads_peer_device_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_table("device_states")
     op.drop_index(op.f("ix_device_shares_user_id"), table_name="device_shares")
     op.drop_table("device_shares")
