@@ -259,6 +259,7 @@ def upgrade() -> None:
         "device_monitors",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("checked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_speeding", sa.Boolean(), nullable=False),
         sa.Column("place_name", sa.Text(), nullable=True),
         sa.Column("place_entered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("place_left_at", sa.DateTime(timezone=True), nullable=True),
@@ -312,6 +313,103 @@ def upgrade() -> None:
             ["device_id"], ["devices.id"], name=op.f("fk_device_states_device_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_device_states")),
+    )
+    op.create_table(
+        "fences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "shape",
+            sa.Enum("circle", "polygon", "rect", name="fenceshape", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("points", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=True),
+        sa.Column("on_enter", sa.Boolean(), nullable=False),
+        sa.Column("on_exit", sa.Boolean(), nullable=False),
+        sa.Column("schedule", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "presence",
+            sa.Enum(
+                "inside",
+                "leaving",
+                "outside",
+                "entering",
+                "assumedInside",
+                "assumedLeaving",
+                name="presence",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("crossed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_fences_device_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fences")),
+        sa.UniqueConstraint("sequence", name=op.f("uq_fences_sequence")),
+    )
+    op.create_index(op.f("ix_fences_device_id"), "fences", ["device_id"], unique=False)
+    op.create_table(
+        "school_guards",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=False),
+        sa.Column("home_lon", sa.Double(), nullable=False),
+        sa.Column("school_lat", sa.Double(), nullable=False),
+        sa.Column("school_lon", sa.Double(), nullable=False),
+        sa.Column("start", sa.Text(), nullable=False),
+        sa.Column("end", sa.Text(), nullable=False),
+        sa.Column("days", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("skipped_date", sa.Date(), nullable=True),
+        sa.Column("holiday_start", sa.Date(), nullable=True),
+        sa.Column("holiday_end", sa.Date(), nullable=True),
+        sa.Column("monitored_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("late_alarm_date", sa.Date(), nullable=True),
+        sa.Column("fix_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "home_presence",
+            sa.Enum(
+                "inside",
+                "leaving",
+                "outside",
+                "entering",
+                "assumedInside",
+                "assumedLeaving",
+                name="presence",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("home_crossed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "school_presence",
+            sa.Enum(
+                "inside",
+                "leaving",
+                "outside",
+                "entering",
+                "assumedInside",
+                "assumedLeaving",
+                name="presence",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("school_crossed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("progress_date", sa.Date(), nullable=True),
+        sa.Column("left_home_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("left_school_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("returned_home_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_school_guards_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_school_guards")),
     )
     op.create_table(
         "threads",
@@ -450,6 +548,9 @@ def downgrade() -> None:
     op.drop_table("alarm_notifications")
     op.drop_index(op.f("ix_threads_peer_device_id"), table_name="threads")
     op.drop_table("threads")
+    op.drop_table("school_guards")
+    op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
+    op.drop_table("fences")
     op.drop_table("device_states")
     op.drop_index(op.f("ix_device_shares_user_id"), table_name="device_shares")
     op.drop_table("device_shares")
