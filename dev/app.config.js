@@ -14,5 +14,4 @@ module.exports = {
   userInterfaceStyle,
   platforms: ['android', 'ios', 'web'],
   web: { output: 'single' },
-  extra: { router: { root: '../src/app' } },
 };
