@@ -256,6 +256,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_commands_sender_id"), "commands", ["sender_id"], unique=False)
     op.create_table(
+        "daily_stats",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("drive_min", sa.Integer(), nullable=False),
+        sa.Column("max_speed", sa.Double(), nullable=False),
+        sa.Column("alarm_count", sa.Integer(), nullable=False),
+        sa.Column("min_battery", sa.Integer(), nullable=True),
+        sa.Column("trip_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("input_count", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_daily_stats_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", "date", name=op.f("pk_daily_stats")),
+    )
+    op.create_table(
         "device_monitors",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("checked_until", sa.DateTime(timezone=True), nullable=True),
@@ -555,6 +571,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_shares_user_id"), table_name="device_shares")
     op.drop_table("device_shares")
     op.drop_table("device_monitors")
+    op.drop_table("daily_stats")
     op.drop_index(op.f("ix_commands_sender_id"), table_name="commands")
     op.drop_index("ix_commands_pending", table_name="commands", postgresql_where=sa.text("state IN ('queued', 'sent')"))
     op.drop_index(op.f("ix_commands_device_id_kind_sequence"), table_name="commands")

@@ -1,0 +1,4 @@
+from keepsight.features.devices.signals import time_zone_changed
+from keepsight.features.reports.daily_stats import invalidate_daily_stats
+
+time_zone_changed.connect(invalidate_daily_stats)
