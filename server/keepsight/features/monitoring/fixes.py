@@ -1,11 +1,11 @@
 """Reads the fixes that the checks consume, as plain rows."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
@@ -16,10 +16,11 @@ FIX_PAGE_SIZE = 200
 RECENT_FIX_COUNT = 20
 
 # LATERAL makes one index scan per device, in only the partitions between its two bounds.
+# The periods travel as JSON, which is several times faster to encode than three array parameters.
 UNCHECKED_FIXES_QUERY = text("""
-    SELECT period.number, fix.*
-    FROM unnest(CAST(:device_ids AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[]))
-        WITH ORDINALITY AS period (device_id, start_ts, end_ts, number)
+    SELECT period.index, fix.*
+    FROM jsonb_to_recordset(CAST(:periods AS jsonb))
+        AS period (index int, device_id uuid, start_ts timestamptz, end_ts timestamptz)
     CROSS JOIN LATERAL (
         SELECT ts, lat, lon, accuracy_m, speed_kmh
         FROM positions
@@ -28,7 +29,7 @@ UNCHECKED_FIXES_QUERY = text("""
         ORDER BY ts
         LIMIT :page_size
     ) AS fix
-    ORDER BY period.number, fix.ts
+    ORDER BY period.index, fix.ts
 """)
 
 
@@ -52,16 +53,15 @@ class MonitoredDevice(NamedTuple):
 
 def load_unchecked_fixes(session: Session, devices: Sequence[MonitoredDevice]) -> list[list[StoredFix]]:
     """Return, for each of `devices`, up to FIX_PAGE_SIZE fixes after its cursor in time order."""
-    parameters = {
-        "device_ids": [device.id for device in devices],
-        "starts": [device.checked_until for device in devices],
-        "ends": [device.latest_fix_at for device in devices],
-        "page_size": FIX_PAGE_SIZE,
-    }
-    fixes_by_number: dict[int, list[StoredFix]] = defaultdict(list)
-    for number, *columns in session.connection().execute(UNCHECKED_FIXES_QUERY, parameters).all():
-        fixes_by_number[number].append(StoredFix(*columns))
-    return [fixes_by_number[number] for number in range(1, len(devices) + 1)]
+    periods = [
+        {"index": index, "device_id": device.id, "start_ts": device.checked_until, "end_ts": device.latest_fix_at}
+        for index, device in enumerate(devices)
+    ]
+    parameters = {"periods": to_json(periods).decode(), "page_size": FIX_PAGE_SIZE}
+    pages: list[list[StoredFix]] = [[] for _ in devices]
+    for row in session.connection().execute(UNCHECKED_FIXES_QUERY, parameters).all():
+        pages[row[0]].append(StoredFix._make(row[1:]))
+    return pages
 
 
 def load_recent_checked_fixes(session: Session, *, device_id: UUID) -> list[StoredFix]:

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
@@ -28,8 +29,8 @@ HAS_UNCHECKED_FIXES = DeviceState.fix_at.is_not(None) & (
 UPDATE_MONITORS_STATEMENT = text("""
     UPDATE device_monitors
     SET checked_until = result.checked_until, is_speeding = result.is_speeding
-    FROM unnest(CAST(:device_ids AS uuid[]), CAST(:cursors AS timestamptz[]), CAST(:speeding_flags AS boolean[]))
-        AS result (device_id, checked_until, is_speeding)
+    FROM jsonb_to_recordset(CAST(:results AS jsonb))
+        AS result (device_id uuid, checked_until timestamptz, is_speeding boolean)
     WHERE device_monitors.device_id = result.device_id
 """)
 
@@ -89,12 +90,15 @@ def _check_fix_page(session: Session, devices: Sequence[MonitoredDevice]) -> lis
     findings = Findings()
     check_fences(session, pages, findings)
     check_school_guards(session, pages, findings)
-    speeding_flags = [device.is_vehicle and check_overspeed(device, fixes, findings) for device, fixes in pages]
-    cursors = [fixes[-1].ts if len(fixes) == FIX_PAGE_SIZE else device.latest_fix_at for device, fixes in pages]
-    session.execute(
-        UPDATE_MONITORS_STATEMENT,
-        {"device_ids": [device.id for device in devices], "cursors": cursors, "speeding_flags": speeding_flags},
-    )
+    results = [
+        {
+            "device_id": device.id,
+            "checked_until": fixes[-1].ts if len(fixes) == FIX_PAGE_SIZE else device.latest_fix_at,
+            "is_speeding": device.is_vehicle and check_overspeed(device, fixes, findings),
+        }
+        for device, fixes in pages
+    ]
+    session.execute(UPDATE_MONITORS_STATEMENT, {"results": to_json(results).decode()})
     _apply_findings(session, findings)
     return [device.id for device, fixes in pages if len(fixes) == FIX_PAGE_SIZE]
 
