@@ -172,6 +172,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", "ts", name=op.f("pk_battery_readings")),
     )
     op.create_table(
+        "class_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("days", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("start", sa.Text(), nullable=False),
+        sa.Column("end", sa.Text(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_class_slots_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_class_slots")),
+    )
+    op.create_index(op.f("ix_class_slots_device_id"), "class_slots", ["device_id"], unique=False)
+    op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -243,6 +257,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_commands_sender_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["unit_id"], ["hardware_units.id"], name=op.f("fk_commands_unit_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
+    )
+    op.create_index(
+        "ix_commands_deferred",
+        "commands",
+        ["device_id"],
+        unique=False,
+        postgresql_where=sa.text("hold_reason = 'deferredByDevice'"),
     )
     op.create_index(
         op.f("ix_commands_device_id_kind_sequence"), "commands", ["device_id", "kind", "sequence"], unique=False
@@ -368,6 +389,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("sequence", name=op.f("uq_fences_sequence")),
     )
     op.create_index(op.f("ix_fences_device_id"), "fences", ["device_id"], unique=False)
+    op.create_table(
+        "phone_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("authorized", "contact", name="phoneentrykind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_phone_entries_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_phone_entries")),
+        sa.UniqueConstraint("device_id", "number", name=op.f("uq_phone_entries_device_id_number")),
+    )
     op.create_table(
         "school_guards",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -565,6 +604,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_threads_peer_device_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_table("school_guards")
+    op.drop_table("phone_entries")
     op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
     op.drop_table("fences")
     op.drop_table("device_states")
@@ -575,7 +615,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_commands_sender_id"), table_name="commands")
     op.drop_index("ix_commands_pending", table_name="commands", postgresql_where=sa.text("state IN ('queued', 'sent')"))
     op.drop_index(op.f("ix_commands_device_id_kind_sequence"), table_name="commands")
+    op.drop_index(
+        "ix_commands_deferred", table_name="commands", postgresql_where=sa.text("hold_reason = 'deferredByDevice'")
+    )
     op.drop_table("commands")
+    op.drop_index(op.f("ix_class_slots_device_id"), table_name="class_slots")
+    op.drop_table("class_slots")
     op.drop_table("battery_readings")
     op.drop_index(op.f("ix_alarms_device_id_type_ts_id"), table_name="alarms")
     op.drop_index(op.f("ix_alarms_device_id_type_created_at"), table_name="alarms")

@@ -13,12 +13,19 @@ from keepsight.features.commands.handlers import COMMAND_HANDLERS, Delivery
 from keepsight.features.commands.instructions import CommandResult, Instruction, Outcome, OutgoingCommand, Reset
 from keepsight.features.commands.lifecycle import (
     ACK_TIMEOUT,
+    can_await_reconnect,
     lock_commands,
     publish_command,
     queue_command,
     set_command_state,
 )
-from keepsight.features.commands.models import PENDING_STATES, Command, CommandKind, CommandState, HoldReason
+from keepsight.features.commands.models import (
+    PENDING_STATES,
+    Command,
+    CommandError,
+    CommandState,
+    HoldReason,
+)
 from keepsight.features.devices.models import Device, DeviceType
 from keepsight.features.units.models import HardwareUnit
 
@@ -55,15 +62,17 @@ def record_command_result(session: Session, result: CommandResult) -> None:
     awaiting_states = (CommandState.SENT, CommandState.EXPIRED)
     for command in lock_commands(session, Command.id == result.command_id, Command.state.in_(awaiting_states)):
         command.reply_text = result.reply_text
-        if command.kind is CommandKind.RESET:
+        if command.device_id is None:
             session.delete(command)
         elif result.outcome is Outcome.DEFERRED:
             command.hold_reason = HoldReason.DEFERRED_BY_DEVICE
+            COMMAND_HANDLERS[command.kind].handle_deferral(session, session.get_one(Device, command.device_id), command)
             publish_command(session, command)
+        elif result.outcome is Outcome.DONE:
+            command.ack_at = get_current_time()
+            set_command_state(session, command, CommandState.ACKED)
         else:
-            command.ack_at, command.hold_reason = get_current_time(), None
-            state = CommandState.ACKED if result.outcome is Outcome.DONE else CommandState.FAILED
-            set_command_state(session, command, state, error=result.error)
+            set_command_state(session, command, CommandState.FAILED, error=result.error or CommandError.REJECTED)
 
 
 def resume_commands(session: Session, unit_ids: Sequence[str]) -> None:
@@ -72,11 +81,11 @@ def resume_commands(session: Session, unit_ids: Sequence[str]) -> None:
     for command in lock_commands(session, equals_any(Command.unit_id, unit_ids), Command.state.in_(PENDING_STATES)):
         if command.expires_at is None:
             _repeat_reset(session, command)
+        elif can_await_reconnect(command):
+            command.expires_at = now + ACK_TIMEOUT
+            publish_command(session, command)
         elif command.state is CommandState.QUEUED:
-            if command.expires_at <= now or COMMAND_HANDLERS[command.kind].delivery is Delivery.IMMEDIATE:
-                set_command_state(session, command, CommandState.EXPIRED)
-            else:
-                command.expires_at = now + ACK_TIMEOUT
+            set_command_state(session, command, CommandState.EXPIRED)
     _repeat_unanswered_desired_state(session, unit_ids)
 
 
@@ -86,7 +95,7 @@ def _build_instruction_unless_held(session: Session, command: Command) -> Instru
     device = session.get_one(Device, command.device_id)
     handler = COMMAND_HANDLERS[command.kind]
     hold_reason = handler.get_hold_reason(session, device, command)
-    if hold_reason != command.hold_reason:
+    if hold_reason and hold_reason != command.hold_reason:
         command.hold_reason = hold_reason
         publish_command(session, command)
     return None if hold_reason else handler.build_instruction(session, device, command)
@@ -94,7 +103,7 @@ def _build_instruction_unless_held(session: Session, command: Command) -> Instru
 
 def _repeat_reset(session: Session, command: Command) -> None:
     # Once the unit is bound again, a repeated reset could erase the new owner's settings.
-    if command.state is CommandState.SENT and session.scalar(select(Device.id).filter_by(unit_id=command.unit_id)):
+    if command.sent_at and session.scalar(select(Device.id).filter_by(unit_id=command.unit_id)):
         session.delete(command)
     else:
         command.state = CommandState.QUEUED

@@ -34,8 +34,11 @@ class CommandHandler(ABC):
     def build_instruction(self, session: Session, device: Device, command: Command) -> Instruction:
         """Called when the command is sent, so that it carries current data."""
 
+    def get_required_capability(self, device: Device) -> Capability:
+        return self.capability
+
     def prepare(self, session: Session, device: Device, params: dict[str, Any]) -> None:  # noqa: B027
-        """Called before the command is stored. Raise to refuse it."""
+        """Called before the command is stored, and may add to `params`. Raise to refuse the command."""
 
     def get_hold_reason(self, session: Session, device: Device, command: Command) -> HoldReason | None:
         """Called about once a second while the command is queued for an online device. A reason keeps it queued."""
@@ -43,6 +46,9 @@ class CommandHandler(ABC):
 
     def handle_state_change(self, session: Session, device: Device, command: Command) -> None:  # noqa: B027
         """Called after `command.state` changed."""
+
+    def handle_deferral(self, session: Session, device: Device, command: Command) -> None:  # noqa: B027
+        """Called after the device answered that it will execute the command later."""
 
 
 ANY_MEMBER = frozenset(Role)

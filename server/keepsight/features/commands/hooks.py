@@ -1,16 +1,17 @@
-"""The command kinds that every device has, and the reactions to connects and unbinds."""
-
-from typing import Any
+"""The general command kinds, and the reactions to connects, binds and unbinds."""
 
 from sqlalchemy.orm import Session
 
 from keepsight.features.commands import instructions
 from keepsight.features.commands.dispatch import resume_commands
-from keepsight.features.commands.handlers import ANY_MEMBER, OWNER_ONLY, CommandHandler, Delivery, register_command
-from keepsight.features.commands.lifecycle import notify_gateways
+from keepsight.features.commands.handlers import ANY_MEMBER, OWNER_ONLY, CommandHandler, register_command
+from keepsight.features.commands.lifecycle import notify_gateways, queue_command
 from keepsight.features.commands.models import Command, CommandKind
+from keepsight.features.commands.report_interval import SetIntervalHandler
+from keepsight.features.commands.time_zone import SyncTimeZoneHandler
+from keepsight.features.devices.capabilities import get_capabilities
 from keepsight.features.devices.models import Device
-from keepsight.features.devices.signals import device_unbinding
+from keepsight.features.devices.signals import device_bound, device_unbinding, time_zone_changed
 from keepsight.features.units.models import Capability
 from keepsight.features.units.service import units_connected
 
@@ -53,17 +54,12 @@ class RingHandler(CommandHandler):
         return instructions.Ring()
 
 
-@register_command
-class SetIntervalHandler(CommandHandler):
-    kind = CommandKind.SET_INTERVAL
-    capability = Capability.REPORT_INTERVAL
-    delivery = Delivery.DESIRED_STATE
-    requester_roles = OWNER_ONLY
-    public_params = frozenset({"intervalS"})
+register_command(SetIntervalHandler)
+register_command(SyncTimeZoneHandler)
 
-    def prepare(self, session: Session, device: Device, params: dict[str, Any]) -> None:
-        # Lost mode queues this kind without params, so that the owner's interval is kept.
-        device.report_interval = params.get("intervalS", device.report_interval)
 
-    def build_instruction(self, session: Session, device: Device, command: Command) -> instructions.SetReportInterval:
-        return instructions.SetReportInterval(device.effective_report_interval_s)
+@device_bound.connect
+@time_zone_changed.connect
+def queue_time_zone_sync(session: Session, device: Device) -> None:
+    if Capability.TIME_ZONE in get_capabilities(device):
+        queue_command(session, device=device, kind=CommandKind.SYNC_TIME_ZONE)

@@ -16,6 +16,7 @@ from keepsight.features.devices.binding import DeviceOfflineError
 from keepsight.features.devices.capabilities import require_capability
 from keepsight.features.devices.models import Device
 from keepsight.features.events.service import Event, publish_device_events
+from keepsight.features.units.models import HardwareUnit
 from keepsight.features.users.models import User
 from keepsight.pubsub import publish_message
 
@@ -35,13 +36,14 @@ def queue_command(
 ) -> Command:
     """Store a command and notify the gateways. The caller has authorized `sender`."""
     handler = COMMAND_HANDLERS[kind]
-    params = params or {}
-    require_capability(device, handler.capability)
+    params = dict(params or {})
+    require_capability(device, handler.get_required_capability(device))
     if handler.delivery is Delivery.IMMEDIATE and not device.online:
         raise DeviceOfflineError(f"kind={kind} is never queued, and device_id={device.id} is offline")
-    handler.prepare(session, device, params)
+    # Command rows are locked before `prepare` writes the device row, which is the order of every state change.
     if handler.delivery is Delivery.DESIRED_STATE:
         fail_queued_commands(session, device=device, kind=kind, error=CommandError.SUPERSEDED)
+    handler.prepare(session, device, params)
 
     command = Command(
         unit_id=device.unit_id,
@@ -82,6 +84,9 @@ def set_command_state(
 ) -> None:
     """The caller holds the row lock of `command`."""
     command.state, command.error = state, error
+    # An expired command keeps its hold reason, which explains the expiry.
+    if state is not CommandState.EXPIRED:
+        command.hold_reason = None
     if command.device_id:
         COMMAND_HANDLERS[command.kind].handle_state_change(session, session.get_one(Device, command.device_id), command)
         publish_command(session, command)
@@ -95,10 +100,25 @@ def fail_queued_commands(session: Session, *, device: Device, kind: CommandKind,
 
 def expire_commands(session: Session) -> None:
     for command in lock_commands(session, Command.state.in_(PENDING_STATES), Command.expires_at <= get_current_time()):
-        set_command_state(session, command, CommandState.EXPIRED)
+        if can_await_reconnect(command) and not session.get_one(HardwareUnit, command.unit_id).online:
+            # The device disconnected after the command was created, so the offline timeout applies.
+            command.expires_at = command.created_at + OFFLINE_QUEUE_TIMEOUT
+            publish_command(session, command)
+        else:
+            set_command_state(session, command, CommandState.EXPIRED)
+
+
+def can_await_reconnect(command: Command) -> bool:
+    return (
+        command.state is CommandState.QUEUED
+        and COMMAND_HANDLERS[command.kind].delivery is not Delivery.IMMEDIATE
+        and get_current_time() < command.created_at + OFFLINE_QUEUE_TIMEOUT
+    )
 
 
 def publish_command(session: Session, command: Command) -> None:
+    if command.is_fix_request:
+        return
     read = build_command_read(command)
     publish_device_events(session, [Event(type="command", device_id=read.device_id, payload=read)])
 

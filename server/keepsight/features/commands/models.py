@@ -3,7 +3,8 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keepsight.database import Base, CreationTime, UuidPrimaryKey
@@ -65,6 +66,7 @@ class Command(Base):
     __table_args__ = (
         Index(None, "device_id", "kind", "sequence"),
         Index("ix_commands_pending", "unit_id", postgresql_where=text("state IN ('queued', 'sent')")),
+        Index("ix_commands_deferred", "device_id", postgresql_where=text("hold_reason = 'deferredByDevice'")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -87,3 +89,13 @@ class Command(Base):
     reply_text: Mapped[str | None]
 
     sender: Mapped[User | None] = relationship(lazy="joined")
+
+    @hybrid_property
+    def is_fix_request(self) -> bool:
+        """Whether this is a `locate` of the server's own. These are frequent, so users do not see them."""
+        return self.kind is CommandKind.LOCATE and self.sender_id is None
+
+    @is_fix_request.inplace.expression
+    @classmethod
+    def _build_fix_request_condition(cls) -> ColumnElement[bool]:
+        return (cls.kind == CommandKind.LOCATE) & cls.sender_id.is_(None)

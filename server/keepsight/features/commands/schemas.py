@@ -35,6 +35,13 @@ class CommandRead(ApiModel):
     sender_name: str | None
 
 
+class CommandSummaryRead(ApiModel):
+    latest_commands: list[CommandRead]
+    """The newest command of each kind. For a desired-state kind, it tells whether the device has the setting."""
+    confirmed_interval_s: int | None
+    """The report interval that the device last acknowledged. None while it uses its own."""
+
+
 def build_command_read(command: Command) -> CommandRead:
     public_params = COMMAND_HANDLERS[command.kind].public_params
     fields = {name: getattr(command, name) for name in CommandRead.model_fields.keys() - {"params", "sender_name"}}

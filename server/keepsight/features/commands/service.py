@@ -1,20 +1,25 @@
 """The users' side of commands: requesting, listing and cancelling."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
+from keepsight.clock import get_current_time
 from keepsight.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
-from keepsight.features.commands.handlers import COMMAND_HANDLERS
+from keepsight.features.commands.handlers import COMMAND_HANDLERS, Delivery
 from keepsight.features.commands.lifecycle import lock_commands, queue_command, set_command_state
-from keepsight.features.commands.models import Command, CommandError, CommandKind, CommandState
-from keepsight.features.commands.schemas import CommandCreate
+from keepsight.features.commands.models import PENDING_STATES, Command, CommandError, CommandKind, CommandState
+from keepsight.features.commands.report_interval import find_confirmed_interval_s
+from keepsight.features.commands.schemas import CommandCreate, CommandSummaryRead, build_command_read
 from keepsight.features.devices.models import Device, DeviceShare
 from keepsight.features.users.models import User
 
 MAX_HISTORY_LENGTH = 100
+FIX_REQUEST_RETENTION = timedelta(days=1)
 
 
 class CommandNotCancellableError(ConflictError):
@@ -33,14 +38,38 @@ def request_command(session: Session, *, share: DeviceShare, sender: User, reque
     return queue_command(session, device=share.device, kind=request.kind, params=params, sender=sender)
 
 
-def list_commands(session: Session, *, device: Device) -> Sequence[Command]:
-    """Return the newest commands first. The server's own requests for a fix are left out, as they are frequent."""
+def list_commands(session: Session, *, device: Device, kinds: Sequence[CommandKind] = ()) -> Sequence[Command]:
+    """Return the newest commands first. An empty `kinds` selects every kind."""
     return session.scalars(
         select(Command)
-        .where(Command.device_id == device.id, (Command.kind != CommandKind.LOCATE) | Command.sender_id.is_not(None))
+        .where(Command.device_id == device.id, Command.kind.in_(kinds or list(CommandKind)), ~Command.is_fix_request)
         .order_by(Command.sequence.desc())
         .limit(MAX_HISTORY_LENGTH)
     ).all()
+
+
+def list_pending_commands(session: Session, *, sender: User) -> Sequence[Command]:
+    """Return the pending commands of `sender` on the devices of which they are still a member, newest first."""
+    return session.scalars(
+        select(Command)
+        .join(DeviceShare, (DeviceShare.device_id == Command.device_id) & (DeviceShare.user_id == sender.id))
+        .where(Command.sender_id == sender.id, Command.state.in_(PENDING_STATES))
+        .order_by(Command.sequence.desc())
+        .limit(MAX_HISTORY_LENGTH)
+    ).all()
+
+
+def build_command_summary(session: Session, *, device: Device) -> CommandSummaryRead:
+    latest_commands = session.scalars(
+        select(Command)
+        .ext(distinct_on(Command.kind))
+        .where(Command.device_id == device.id, ~Command.is_fix_request)
+        .order_by(Command.kind, Command.sequence.desc())
+    )
+    return CommandSummaryRead(
+        latest_commands=[build_command_read(command) for command in latest_commands],
+        confirmed_interval_s=find_confirmed_interval_s(session, device=device),
+    )
 
 
 def find_latest_command(session: Session, *, device: Device, kind: CommandKind) -> Command | None:
@@ -57,5 +86,12 @@ def cancel_command(session: Session, *, device: Device, command_id: UUID) -> Com
     command = commands[0]
     if command.state is not CommandState.QUEUED:
         raise CommandNotCancellableError(f"command_id={command_id} has state={command.state}, expected state=queued")
+    if command.sender_id is None and COMMAND_HANDLERS[command.kind].delivery is Delivery.DESIRED_STATE:
+        raise CommandNotCancellableError(f"command_id={command_id} synchronizes a setting and has no sender")
     set_command_state(session, command, CommandState.FAILED, error=CommandError.CANCELLED)
     return command
+
+
+def delete_old_fix_requests(session: Session) -> None:
+    cutoff = get_current_time() - FIX_REQUEST_RETENTION
+    session.execute(delete(Command).where(Command.is_fix_request, Command.created_at < cutoff))
