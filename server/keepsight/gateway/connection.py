@@ -51,7 +51,8 @@ class Connection:
         self._on_identified = on_identified
         self._delivery_task: asyncio.Task[None] | None = None
         self._is_delivery_requested = False
-        self._result_received = asyncio.Event()
+        self._awaited_command_id: uuid.UUID | None = None
+        self._reply_wait_ended = asyncio.Event()
 
     async def read_frames(self, reader: asyncio.StreamReader) -> None:
         loop = asyncio.get_running_loop()
@@ -71,6 +72,7 @@ class Connection:
 
     def close(self) -> None:
         self._writer.transport.abort()
+        self._reply_wait_ended.set()
 
     def request_delivery(self) -> None:
         """Send the unit's queued commands, one at a time."""
@@ -98,15 +100,21 @@ class Connection:
 
     async def _record_result(self, result: CommandResult) -> None:
         await run_transaction(lambda session: record_command_result(session, result))
-        self._result_received.set()
+        if result.command_id == self._awaited_command_id:
+            self._reply_wait_ended.set()
 
     async def _handle_request(self, unit_id: str, request: DeviceRequest) -> None:
         def handle_request(session: Session) -> bool:
             device = session.scalar(select(Device).where(Device.unit_id == unit_id))
             return device is not None and handle_device_request(request, session, device)
 
-        ack = request.success_ack if await run_transaction(handle_request) else request.failure_ack
-        if ack:
+        try:
+            is_successful = await run_transaction(handle_request)
+        except Exception:
+            # Closing the connection would make the unit reconnect and repeat the request without end.
+            logger.exception("device_request_failed", request_type=type(request).__name__)
+            is_successful = False
+        if ack := request.success_ack if is_successful else request.failure_ack:
             self.send_frame(ack)
 
     async def _deliver_commands(self, unit: UnitConnection) -> None:
@@ -117,7 +125,8 @@ class Connection:
             )
             if command:
                 self._is_delivery_requested = True
-                self._result_received.clear()
+                self._awaited_command_id = command.id
+                self._reply_wait_ended.clear()
                 await self._handle_messages(self._protocol_session.start_command(command), get_current_time())
                 with suppress(TimeoutError):
-                    await asyncio.wait_for(self._result_received.wait(), COMMAND_REPLY_TIMEOUT_S)
+                    await asyncio.wait_for(self._reply_wait_ended.wait(), COMMAND_REPLY_TIMEOUT_S)

@@ -25,6 +25,7 @@ from keepsight.pubsub import receive_messages
 
 LISTEN_BACKLOG = 16_384
 SWEEP_INTERVAL_S = 1
+CANCEL_RETRY_INTERVAL_S = 0.1
 
 logger = structlog.get_logger(__name__)
 
@@ -51,7 +52,7 @@ class GatewayServer:
             loops = [task_group.create_task(loop) for loop in (self._forward_notifications(), self._run_sweeps())]
             yield {protocol: listener.sockets[0].getsockname()[1] for protocol, listener in listeners.items()}
             for task in loops:
-                task.cancel()
+                await _cancel_task(task)
             for listener in listeners.values():
                 listener.close()
             for connection in self._connection_tasks:
@@ -121,6 +122,12 @@ class GatewayServer:
             # The scheduler deleted this gateway during a database outage, which marked its units offline.
             units = [connection.unit for connection in self._connections_by_unit_id.values() if connection.unit]
             self._batch_writer.pending.connections.extend(units)
+
+
+async def _cancel_task(task: asyncio.Task[None]) -> None:
+    """Cancel until `task` ends, because the Redis client can discard a cancellation while it connects."""
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCEL_RETRY_INTERVAL_S)
 
 
 async def serve_until_signal() -> None:

@@ -5,6 +5,7 @@ from typing import TypeVar
 import psycopg
 import structlog
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import Session
 
 from keepsight.database import open_transaction
@@ -26,6 +27,6 @@ async def run_transaction(operation: Callable[[Session], ResultT]) -> ResultT:
     while True:
         try:
             return await asyncio.to_thread(run_operation)
-        except (OperationalError, psycopg.OperationalError) as error:
+        except (OperationalError, psycopg.OperationalError, PoolTimeoutError) as error:
             logger.warning("transaction_retry", error_type=type(error).__name__)
             await asyncio.sleep(RETRY_DELAY_S)

@@ -1,7 +1,7 @@
 """Applies a batch of telemetry to positions, device states and alarms."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -15,7 +15,13 @@ from keepsight.features.alarms.raising import AlarmLocation, is_repeated_alarm, 
 from keepsight.features.devices.models import Device, DeviceState
 from keepsight.features.devices.status import build_last_position, publish_device_statuses
 from keepsight.features.events.service import Event, publish_device_events
-from keepsight.features.ingest.fix_quality import AcceptedFix, accept_fix, get_movement_status, is_latest_fix
+from keepsight.features.ingest.fix_quality import (
+    AcceptedFix,
+    accept_fix,
+    get_movement_status,
+    has_usable_coordinates,
+    is_latest_fix,
+)
 from keepsight.features.ingest.position_writer import PositionRow, write_positions
 from keepsight.features.ingest.telemetry import ReceivedTelemetry, Telemetry
 from keepsight.features.positions.models import BatteryReading
@@ -83,6 +89,8 @@ def _apply_telemetry(
     session: Session, changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry
 ) -> None:
     accepted = accept_fix(telemetry.fix, received_at=received_at) if telemetry.fix else None
+    if telemetry.fix and not has_usable_coordinates(telemetry.fix):
+        telemetry = replace(telemetry, gps_fixed=False)
     _apply_status(changes, device, received_at, telemetry)
     if accepted:
         _apply_fix(changes, device, accepted)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -82,6 +82,14 @@ def record_disconnections(session: Session, *, connections: Sequence[UnitConnect
         .returning(HardwareUnit.id)
     ).all()
     _publish_statuses(session, disconnected_unit_ids)
+
+
+def delete_gateways(session: Session, *, silent_since: datetime) -> None:
+    """Delete the gateways with no heartbeat since `silent_since`, which marks their units offline."""
+    is_silent = Gateway.heartbeat_at < silent_since
+    unit_ids = session.scalars(select(HardwareUnit.id).join(Gateway).where(is_silent)).all()
+    session.execute(delete(Gateway).where(is_silent))
+    _publish_statuses(session, unit_ids)
 
 
 def _publish_statuses(session: Session, unit_ids: Sequence[str]) -> None:
