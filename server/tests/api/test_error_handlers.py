@@ -1,0 +1,46 @@
+import pytest
+import redis
+
+from keepsight.rate_limits import RateLimit
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "content", "status_code"),
+    [
+        ("GET", "/absent", None, 404),
+        ("GET", "/auth/code", None, 405),
+        ("GET", "/devices", None, 401),
+        pytest.param(
+            *("POST", "/auth/code", "x" * 70_000, 413),
+            marks=pytest.mark.xfail(strict=True, reason="Starlette's body limit answers in plain text"),
+        ),
+    ],
+    ids=["unknown route", "wrong method", "no token", "body over 64 KB"],
+)
+def test_error_has_a_code_and_a_message(client, method, path, content, status_code):
+    response = client.request(method, path, content=content)
+
+    assert (response.status_code, sorted(response.json())) == (status_code, ["code", "message"])
+
+
+def test_unknown_field_is_named(client):
+    response = client.post("/auth/code", json={"emailOrPhone": "a@example.com", "role": "admin"})
+
+    assert (response.json()["code"], list(response.json()["fields"])) == ("invalid_input", ["role"])
+
+
+def test_malformed_json_is_invalid_input(client):
+    response = client.post("/auth/code", content="{", headers={"Content-Type": "application/json"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_input")
+
+
+def test_redis_outage_is_reported_as_unavailable(client, monkeypatch):
+    def raise_connection_error(*_):
+        raise redis.ConnectionError
+
+    monkeypatch.setattr(RateLimit, "consume", raise_connection_error)
+
+    response = client.post("/auth/code", json={"emailOrPhone": "a@example.com"})
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
