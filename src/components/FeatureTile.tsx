@@ -1,0 +1,47 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+import { useCardStyle } from './Card';
+import { IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** The feature's current value, in about 15 characters. */
+  subtitle: string;
+  /** Marks `subtitle` as something that needs attention. */
+  isHighlighted?: boolean;
+  href: Href;
+}
+
+/** Half a row of a wrapping container. */
+export function FeatureTile({ icon, title, subtitle, isHighlighted, href }: Props): ReactNode {
+  const cardStyle = useCardStyle();
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() => router.navigate(href)}
+      style={[cardStyle, styles.tile]}
+    >
+      <IconTile name={icon} size={36} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color={isHighlighted ? 'accent' : 'textMuted'} numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
+  texts: { flex: 1 },
+});
