@@ -17,8 +17,9 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins', '<rootDir>/test'],
+  modulePathIgnorePatterns: ['<rootDir>/server'],
   testMatch: ['**/*.test.ts?(x)'],
+  globalSetup: '<rootDir>/test/globalSetup.ts',
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

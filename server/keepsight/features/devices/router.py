@@ -5,6 +5,7 @@ from keepsight.config import get_settings
 from keepsight.features.devices import binding, service
 from keepsight.features.devices.schemas import DeviceCreate, DeviceRead, DeviceUpdate, GatewayAddressRead
 from keepsight.features.devices.status import build_device_read
+from keepsight.schemas import get_time_zone_names
 
 router = APIRouter(tags=["devices"])
 
@@ -44,3 +45,8 @@ def get_gateway_address(_: CurrentUser, request: Request) -> GatewayAddressRead:
         gt06_port=settings.gt06_port,
         watch_port=settings.watch_port,
     )
+
+
+@router.get("/time-zones")
+def list_time_zones(_: CurrentUser) -> list[str]:
+    return sorted(name for name in get_time_zone_names() if "/" in name or name == "UTC")

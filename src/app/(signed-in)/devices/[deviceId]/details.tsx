@@ -1,0 +1,1 @@
+export { DeviceDetailsScreen as default } from '@/features/device-home/DeviceDetailsScreen';

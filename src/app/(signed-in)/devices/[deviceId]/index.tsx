@@ -1,0 +1,1 @@
+export { DeviceHomeScreen as default } from '@/features/device-home/DeviceHomeScreen';

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ChatListener(): ReactNode {
+  return null;
+}

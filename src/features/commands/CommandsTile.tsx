@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Device } from '@/api/types';
+
+export function CommandsTile(_props: { device: Device }): ReactNode {
+  return null;
+}
