@@ -1,6 +1,6 @@
 """Applies a batch of telemetry to positions, device states and alarms."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime
 from uuid import UUID
@@ -24,7 +24,7 @@ from keepsight.features.ingest.fix_quality import (
 )
 from keepsight.features.ingest.position_writer import PositionRow, write_positions
 from keepsight.features.ingest.telemetry import ReceivedTelemetry, Telemetry
-from keepsight.features.positions.models import BatteryReading
+from keepsight.features.positions.models import BatteryReading, MovementStatus
 from keepsight.features.units.models import HardwareUnit
 from keepsight.jobs.queue import enqueue_job
 from keepsight.metrics import DROPPED_FIXES
@@ -37,7 +37,8 @@ STATUS_FIELDS = ("battery", "signal", "gps_fixed", "ignition_on", "armed", "fuel
 class BatchChanges:
     position_rows: list[PositionRow] = field(default_factory=list)
     battery_readings: dict[tuple[UUID, datetime], int] = field(default_factory=dict)
-    moved_devices: set[Device] = field(default_factory=set)
+    latest_fixes: dict[Device, tuple[AcceptedFix, MovementStatus]] = field(default_factory=dict)
+    """Copied to the device states once per batch, because each assignment to a mapped attribute is slow."""
     status_changed_devices: set[Device] = field(default_factory=set)
 
 
@@ -54,12 +55,14 @@ def ingest_telemetry(session: Session, reports: Sequence[ReceivedTelemetry]) -> 
         elif telemetry.fix:
             DROPPED_FIXES.labels(reason="unbound").inc()
 
+    for device in changes.latest_fixes:
+        _store_latest_fix(changes, device)
     write_positions(session, changes.position_rows)
     _write_battery_readings(session, changes.battery_readings)
     publish_device_statuses(session, changes.status_changed_devices)
-    _publish_positions(session, changes.moved_devices)
-    if changes.moved_devices:
-        enqueue_job(session, CHECK_FIXES_JOB, [str(device.id) for device in changes.moved_devices])
+    _publish_positions(session, changes.latest_fixes)
+    if changes.latest_fixes:
+        enqueue_job(session, CHECK_FIXES_JOB, [str(device.id) for device in changes.latest_fixes])
 
 
 def _lock_device_states(session: Session, *, unit_ids: set[str]) -> dict[str, Device]:
@@ -94,6 +97,9 @@ def _apply_telemetry(
     _apply_status(changes, device, received_at, telemetry)
     if accepted:
         _apply_fix(changes, device, accepted)
+    if telemetry.alarm_types and device in changes.latest_fixes:
+        # An alarm without a fix takes the last known position from the state.
+        _store_latest_fix(changes, device)
     for alarm_type in telemetry.alarm_types:
         if not is_repeated_alarm(session, device=device, alarm_type=alarm_type):
             raise_alarm(
@@ -108,7 +114,8 @@ def _apply_telemetry(
 
 def _apply_status(changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry) -> None:
     state = device.state
-    state.last_seen_at = max(state.last_seen_at, received_at)
+    if received_at > state.last_seen_at:
+        state.last_seen_at = received_at
     if telemetry.ignition_on is not None:
         state.ignition_reported_at = received_at
     if telemetry.battery is not None and telemetry.battery != state.battery:
@@ -123,7 +130,13 @@ def _apply_status(changes: BatchChanges, device: Device, received_at: datetime, 
 
 def _apply_fix(changes: BatchChanges, device: Device, accepted: AcceptedFix) -> None:
     state, fix = device.state, accepted.fix
-    is_latest = is_latest_fix(accepted, latest_ts=state.fix_at, is_latest_time_estimated=state.is_fix_time_estimated)
+    latest_ts: datetime | None
+    if device in changes.latest_fixes:
+        previous, _ = changes.latest_fixes[device]
+        latest_ts, is_latest_time_estimated = previous.ts, previous.is_time_estimated
+    else:
+        latest_ts, is_latest_time_estimated = state.fix_at, state.is_fix_time_estimated
+    is_latest = is_latest_fix(accepted, latest_ts=latest_ts, is_latest_time_estimated=is_latest_time_estimated)
     ignition_on = state.ignition_on if fix.ignition_on is None else fix.ignition_on
     status = get_movement_status(speed_kmh=fix.speed_kmh, ignition_on=ignition_on, device_type=device.type)
     changes.position_rows.append(
@@ -142,10 +155,15 @@ def _apply_fix(changes: BatchChanges, device: Device, accepted: AcceptedFix) -> 
     )
     _mark_stats_stale(device, accepted.ts)
     if is_latest:
-        state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
-        state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
-        state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
-        changes.moved_devices.add(device)
+        changes.latest_fixes[device] = accepted, status
+
+
+def _store_latest_fix(changes: BatchChanges, device: Device) -> None:
+    accepted, status = changes.latest_fixes[device]
+    state, fix = device.state, accepted.fix
+    state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
+    state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
+    state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
 
 
 def _mark_stats_stale(device: Device, ts: datetime) -> None:
@@ -160,7 +178,7 @@ def _write_battery_readings(session: Session, readings: dict[tuple[UUID, datetim
         session.execute(insert(BatteryReading).on_conflict_do_nothing(), rows)
 
 
-def _publish_positions(session: Session, devices: set[Device]) -> None:
+def _publish_positions(session: Session, devices: Iterable[Device]) -> None:
     positions = filter(None, (build_last_position(device.state) for device in devices))
     publish_device_events(
         session, [Event(type="position", device_id=position.device_id, payload=position) for position in positions]

@@ -126,3 +126,12 @@ def test_frame_received_before_the_binding_is_not_stored(vehicle, clock):
         ingest_telemetry(session, [report])
 
     assert list_stored_positions() == []
+
+
+def test_alarm_without_a_fix_takes_an_earlier_fix_of_the_same_batch(owner, watch, clock):
+    frames = [Telemetry(create_fix(HOME)), Telemetry(alarm_types=(AlarmType.SOS,))]
+
+    with open_transaction() as session:
+        ingest_telemetry(session, [ReceivedTelemetry(watch.unit_id, clock.now, telemetry) for telemetry in frames])
+
+    assert [alarm["lat"] for alarm in list_alarms(owner)] == [50]
