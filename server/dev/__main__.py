@@ -1,12 +1,14 @@
 """The development entry point: the production processes with stand-ins, simulators and seed data."""
 
 import argparse
+import sys
 from collections.abc import Callable
 
 from dev.api.app import create_dev_app
 from dev.environment import apply_default_environment
 from dev.outbox import FakeOutbox
 from dev.seed import seed_database
+from dev.seed.catalog import OWNER
 from dev.stores import prepare_stores
 from dev.supervisor import run_processes
 from keepsight.api.app import run_api
@@ -51,6 +53,7 @@ def main() -> None:
     prepare_stores(should_reset=arguments.reset)
     if not arguments.no_seed:
         seed_database()
+        sys.stderr.write(f"Sign in as {OWNER.email}. The simulator panel, at the app's right edge, shows the code.\n")
     run_processes(PROCESSES)
 
 

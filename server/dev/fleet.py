@@ -8,7 +8,7 @@ from dev.simulators import CollarSimulator, TrackerSimulator, WatchSimulator
 from dev.town import HOME, Coordinate
 from keepsight.config import get_settings
 from keepsight.errors import NotFoundError
-from keepsight.features.devices.imei import compute_luhn_digit
+from keepsight.features.devices.imei import compute_luhn_digit, get_watch_wire_id
 from keepsight.features.devices.models import DeviceType
 from keepsight.features.units.models import CommandDialect, WireProtocol, get_unit_id
 
@@ -45,7 +45,7 @@ class UnitSpec:
 
     @property
     def wire_id(self) -> str:
-        return self.imei if self.protocol is WireProtocol.GT06 else self.imei[4:14]
+        return self.imei if self.protocol is WireProtocol.GT06 else get_watch_wire_id(self.imei)
 
     @property
     def unit_id(self) -> str:

@@ -72,6 +72,10 @@ WEEKEND_ROUTINES = {
 }
 
 
+def get_local_today(device: Device) -> date:
+    return get_current_time().astimezone(ZoneInfo(device.time_zone)).date()
+
+
 def insert_history(session: Session, *, device: Device, day: date, is_continuous: bool = False) -> int:
     """Store the fixes of the local `day` up to now, and return their count.
 

@@ -3,17 +3,15 @@
 import uuid
 from datetime import timedelta
 from typing import Annotated
-from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter
 from pydantic import Field
 from sqlalchemy import select
 
 from dev import accounts, outbox
-from dev.history import insert_history
+from dev.history import get_local_today, insert_history
 from dev.seed.catalog import TEST_LOGINS, TestLogin
 from keepsight.api.dependencies import CurrentUser, DatabaseSession, OwnedDevice
-from keepsight.clock import get_current_time
 from keepsight.errors import NotFoundError
 from keepsight.features.auth.schemas import SignInRead
 from keepsight.features.auth.tokens import issue_token
@@ -80,7 +78,7 @@ def add_viewer(device: OwnedDevice, body: ViewerCreate, session: DatabaseSession
 
 @router.post("/devices/{device_id}/history", status_code=201)
 def create_history(device: OwnedDevice, body: HistoryCreate, session: DatabaseSession) -> HistoryRead:
-    last_day = get_current_time().astimezone(ZoneInfo(device.time_zone)).date() - timedelta(days=body.days_ago)
+    last_day = get_local_today(device) - timedelta(days=body.days_ago)
     days = [last_day - timedelta(days=offset) for offset in reversed(range(body.day_count))]
     return HistoryRead(
         fix_count=sum(insert_history(session, device=device, day=day, is_continuous=body.is_continuous) for day in days)

@@ -2,6 +2,7 @@
 
 import io
 import math
+import random
 from array import array
 from collections.abc import Iterable
 from typing import cast
@@ -40,7 +41,8 @@ def generate_tone(frequency_hz: float, *, start_s: float, duration_s: float) -> 
 
 def create_voice_clip(duration_s: float) -> bytes:
     """Return an AMR file of a tone whose level varies at about the rate of syllables."""
-    tone = generate_tone(330, start_s=0, duration_s=duration_s)
+    # The server treats a clip with the same bytes as a repeated upload, so the pitch is random.
+    tone = generate_tone(random.uniform(250, 400), start_s=0, duration_s=duration_s)
     samples = (
         sample * abs(math.sin(7.3 * index / SAMPLE_RATE_HZ)) * (0.6 + 0.4 * math.sin(2.1 * index / SAMPLE_RATE_HZ))
         for index, sample in enumerate(tone)

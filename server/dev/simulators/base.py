@@ -5,11 +5,12 @@ import random
 import time
 from abc import ABC, abstractmethod
 from collections import deque
-from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import ClassVar, Self
+
+import structlog
 
 from dev.simulators.motion import Motion
 from dev.town import HOME, Coordinate
@@ -21,6 +22,8 @@ HEARTBEAT_INTERVAL_S = 15
 FACTORY_REPORT_INTERVAL_S = 60
 MAX_BUFFERED_FIX_COUNT = 1000
 MAX_LOG_LENGTH = 50
+
+logger = structlog.get_logger(__name__)
 
 
 class ReplyMode(StrEnum):
@@ -194,8 +197,12 @@ class Simulator(ABC):
 
     async def _maintain_connection(self) -> None:
         while await self._network_enabled.wait():
-            with suppress(OSError, asyncio.IncompleteReadError):
+            try:
                 await self._run_connection()
+            except ValueError:
+                logger.exception("simulator_received_malformed_frame", imei=self.imei)
+            except (OSError, asyncio.IncompleteReadError):
+                pass
             self._close_connection()
             await asyncio.sleep(RECONNECT_DELAY_S)
 

@@ -48,12 +48,12 @@ def encode_frame(frame_type: int, payload: bytes, *, serial: int) -> bytes:
 
 
 async def read_frame(reader: asyncio.StreamReader) -> ServerFrame:
-    """Read one frame, or raise ConnectionError if it is malformed."""
+    """Read one frame, or raise ValueError if it is malformed."""
     start = await reader.readexactly(2)
     length = await reader.readexactly(2 if start == LONG_START else 1)
     rest = await reader.readexactly(int.from_bytes(length) + len(STOP))
     if start not in (SHORT_START, LONG_START) or rest[-4:] != compute_crc(length + rest[:-4]).to_bytes(2) + STOP:
-        raise ConnectionError(f"malformed frame={(start + length + rest).hex()}")
+        raise ValueError(f"malformed frame={(start + length + rest).hex()}")
     return ServerFrame(rest[0], rest[1:-6])
 
 

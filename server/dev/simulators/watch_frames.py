@@ -18,14 +18,14 @@ def encode_frame(wire_id: str, content: bytes) -> bytes:
 
 
 async def read_frame(reader: asyncio.StreamReader) -> bytes:
-    """Return the content of one frame. Like firmware, this trusts LEN, and raises ConnectionError if it is wrong."""
+    """Return the content of one frame. Like firmware, this trusts LEN, and raises ValueError if it is wrong."""
     header = b"".join([await reader.readuntil(b"*") for _ in range(3)])
     header_match = re.fullmatch(rb"\[\w\w\*\d+\*([0-9A-F]{4})\*", header)
     if not header_match:
-        raise ConnectionError(f"malformed header={header!r}")
+        raise ValueError(f"malformed header={header!r}")
     content = await reader.readexactly(int(header_match[1], 16) + 1)
     if not content.endswith(b"]"):
-        raise ConnectionError(f"header={header!r} has a wrong LEN")
+        raise ValueError(f"header={header!r} has a wrong LEN")
     return content[:-1]
 
 
