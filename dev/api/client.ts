@@ -1,7 +1,8 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 import type {
   DevSchemas,
+  Landmark,
   OutboxMessage,
   Simulator,
   SimulatorAction,
@@ -15,6 +16,7 @@ import type {
 export interface DevClient {
   listMessages(to?: string): Promise<OutboxMessage[]>;
   listLogins(): Promise<TestLogin[]>;
+  listLandmarks(): Promise<Landmark[]>;
   createAccount(body: DevSchemas['AccountCreate']): Promise<DevSchemas['SignInRead']>;
   listSimulators(): Promise<Simulator[]>;
   getSimulator<Type extends SimulatorType>(imei: string): Promise<Simulator<Type>>;
@@ -25,10 +27,11 @@ export interface DevClient {
 }
 
 export function createDevClient(apiUrl: string): DevClient {
-  const http = axios.create({ baseURL: `${apiUrl}/dev` });
+  const http = create({ baseURL: `${apiUrl}/dev` });
   return {
     listMessages: async (to) => (await http.get('/outbox', { params: { to } })).data,
     listLogins: async () => (await http.get('/logins')).data,
+    listLandmarks: async () => (await http.get('/landmarks')).data,
     createAccount: async (body) => (await http.post('/accounts', body)).data,
     listSimulators: async () => (await http.get('/simulators')).data,
     getSimulator: async (imei) => (await http.get(`/simulators/${imei}`)).data,

@@ -5,6 +5,7 @@ export type DevSchemas = components['schemas'];
 export type SimulatorAction = operations['create_action']['requestBody']['content']['application/json'];
 export type SimulatorCreate = DevSchemas['SimulatorCreate'];
 export type SimulatorUpdate = DevSchemas['SimulatorUpdate'];
+export type Landmark = DevSchemas['LandmarkRead'];
 export type OutboxMessage = DevSchemas['OutboxMessage'];
 export type TestLogin = DevSchemas['TestLogin'];
 

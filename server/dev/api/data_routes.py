@@ -1,4 +1,4 @@
-"""The outbox, accounts and history."""
+"""The outbox, accounts, landmarks and history."""
 
 import uuid
 from datetime import timedelta
@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from pydantic import Field
 from sqlalchemy import select
 
-from dev import accounts, outbox
+from dev import accounts, outbox, town
 from dev.history import get_local_today, insert_history
 from dev.seed.catalog import TEST_LOGINS, TestLogin
 from keepsight.api.dependencies import CurrentUser, DatabaseSession, OwnedDevice
@@ -41,6 +41,12 @@ class HistoryCreate(ApiModel):
     is_continuous: bool = False
 
 
+class LandmarkRead(ApiModel):
+    name: str
+    lat: float
+    lon: float
+
+
 class HistoryRead(ApiModel):
     fix_count: int
 
@@ -59,6 +65,12 @@ def list_pushes(user: CurrentUser, after: int | None = None) -> list[outbox.Outb
 def list_test_logins(session: DatabaseSession) -> list[TestLogin]:
     emails = set(session.scalars(select(User.email).where(User.email.in_(login.email for login in TEST_LOGINS))))
     return [login for login in TEST_LOGINS if login.email in emails]
+
+
+@router.get("/landmarks")
+def list_landmarks() -> list[LandmarkRead]:
+    landmarks = {"Home": town.HOME, "School": town.SCHOOL, "Park": town.PARK, "Office": town.OFFICE}
+    return [LandmarkRead(name=name, lat=lat, lon=lon) for name, (lat, lon) in landmarks.items()]
 
 
 @router.post("/accounts", status_code=201)

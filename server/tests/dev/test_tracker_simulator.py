@@ -31,13 +31,13 @@ def test_fuel_cut_opens_the_relay(bind_simulator, owner, dialect):
 def test_deferred_cut_executes_when_the_tracker_stops_deferring(bind_simulator):
     car = bind_simulator(DeviceType.VEHICLE)
     car.simulator.defers_fuel_cut = True
-    command_id = car.send_command("cutFuel")
+    car.send_command("cutFuel")
     wait_until(lambda: car.simulator.is_fuel_cut_deferred)
 
     car.simulator.defers_fuel_cut = False
 
-    wait_until(lambda: car.get_command(command_id)["state"] == "acked")
-    assert car.simulator.is_fuel_cut
+    wait_until(lambda: car.get_device()["fuelCut"])
+    assert not car.simulator.is_fuel_cut_deferred
 
 
 def test_error_reply_fails_the_command(bind_simulator):
