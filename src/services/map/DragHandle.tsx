@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,21 +13,26 @@ export function DragHandle({ handle, viewport }: { handle: MapDragHandle; viewpo
   const styles = useStyles();
   const point = projectToScreen(handle.coordinate, viewport);
   /** From the finger's window position to the handle's map position. */
-  const [grabOffset, setGrabOffset] = useState<Point | null>(null);
-  const isActive = handle.isSelected || grabOffset !== null;
+  const grabOffset = useRef<Point>({ x: 0, y: 0 });
+  const [isPressed, setIsPressed] = useState(false);
+  const isActive = handle.isSelected || isPressed;
 
+  /* eslint-disable react-hooks/refs -- The builder stores these callbacks and does not call them during render. */
   const drag = Gesture.Pan()
     .withTestId(`drag-${handle.id}`)
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD)
-    .onBegin((event) => setGrabOffset({ x: point.x - event.absoluteX, y: point.y - event.absoluteY }))
+    .onBegin((event) => {
+      grabOffset.current = { x: point.x - event.absoluteX, y: point.y - event.absoluteY };
+      setIsPressed(true);
+    })
     .onStart(() => handle.onDragStart?.())
     .onUpdate((event) => {
-      if (!grabOffset) return;
-      const target = { x: event.absoluteX + grabOffset.x, y: event.absoluteY + grabOffset.y };
+      const target = { x: event.absoluteX + grabOffset.current.x, y: event.absoluteY + grabOffset.current.y };
       handle.onDrag(unprojectFromScreen(target, viewport));
     })
-    .onFinalize(() => setGrabOffset(null));
+    .onFinalize(() => setIsPressed(false));
+  /* eslint-enable react-hooks/refs */
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart(() => handle.onPress?.());

@@ -2,11 +2,9 @@ import { applyOpacity, type AccentName, type Colors } from '@/theme/colors';
 
 import type { MarkerAppearance } from './types';
 
-export const DEVICE_ICONS = { vehicle: 'car-sport', watch: 'watch', pet: 'paw' } as const satisfies Record<
-  AccentName,
-  string
->;
+const DEVICE_ICONS = { vehicle: 'car-sport', watch: 'watch', pet: 'paw' } as const satisfies Record<AccentName, string>;
 const PLACE_ICONS = { alarm: 'warning', home: 'home', school: 'school' } as const;
+const ARROW_ICON_HEADING_DEG = 45;
 
 export const POLYLINE_WIDTH = 4;
 export const SHAPE_STROKE_WIDTH = 1.5;
@@ -26,7 +24,6 @@ export interface MarkerStyle {
   contentColor: string;
   zIndex: number;
   icon?: (typeof DEVICE_ICONS)[AccentName] | (typeof PLACE_ICONS)[keyof typeof PLACE_ICONS] | 'navigate';
-  /** The rotation that makes the icon point north. */
   iconRotationDeg?: number;
   label?: string;
 }
@@ -64,7 +61,7 @@ export function getMarkerStyle(appearance: MarkerAppearance, colors: Colors): Ma
       const disc = { ...createDiscStyle(color, colors, 38, 60), zIndex: 4 };
       return appearance.headingDeg === undefined
         ? { ...disc, icon: DEVICE_ICONS[appearance.deviceType] }
-        : { ...disc, icon: 'navigate', iconRotationDeg: -45 };
+        : { ...disc, icon: 'navigate', iconRotationDeg: appearance.headingDeg - ARROW_ICON_HEADING_DEG };
     }
     case 'point':
       return createRingStyle(colors.accent, colors, 10);
@@ -77,8 +74,4 @@ export function getMarkerStyle(appearance: MarkerAppearance, colors: Colors): Ma
       return { ...createDiscStyle(color, colors, 36, 52), icon: PLACE_ICONS[appearance.kind] };
     }
   }
-}
-
-export function getMarkerHeadingDeg(appearance: MarkerAppearance): number {
-  return appearance.kind === 'device' ? (appearance.headingDeg ?? 0) : 0;
 }

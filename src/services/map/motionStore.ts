@@ -1,12 +1,15 @@
+import { Easing } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { Coordinate } from '@/lib/geo';
 
+import { projectToWorld, type Point } from './camera';
 import type { MapController, MapMarker } from './types';
+import { useAnimatedCamera } from './useAnimatedCamera';
 
 const MARKER_DURATION_MS = 600;
 
-export interface MarkerMove {
+interface MarkerMove {
   coordinate: Coordinate;
   durationMs: number;
 }
@@ -45,8 +48,11 @@ export function resetMovedMarkers(store: MotionStore, previousMarkers: MapMarker
   }
 }
 
-export function useMarkerMove(store: MotionStore, { id, coordinate }: MapMarker): MarkerMove {
-  return useStore(store, (state) => state.markerMoves[id]) ?? { coordinate, durationMs: MARKER_DURATION_MS };
+/** Returns the world position of `marker` in the current frame of its animation. */
+export function useMarkerPosition(store: MotionStore, marker: MapMarker): Point {
+  const move = useStore(store, (state) => state.markerMoves[marker.id]);
+  const target = { ...projectToWorld(move?.coordinate ?? marker.coordinate), zoom: 0 };
+  return useAnimatedCamera(target, move?.durationMs ?? MARKER_DURATION_MS, Easing.linear);
 }
 
 export function usePolylineProgress(store: MotionStore, id: string): PolylineProgress | undefined {

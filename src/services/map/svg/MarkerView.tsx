@@ -1,14 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { Easing, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { fontFamilies, MIN_TOUCH_SIZE, radii, useTheme } from '@/theme';
 
-import { convertWorldToScreen, projectToWorld, type Viewport } from '../camera';
-import { getMarkerHeadingDeg, getMarkerStyle, MARKER_ICON_SIZE, MARKER_LABEL_SIZE } from '../markerStyle';
-import { useMarkerMove, type MotionStore } from '../motionStore';
+import { convertWorldToScreen, type Viewport } from '../camera';
+import { getMarkerStyle, MARKER_ICON_SIZE, MARKER_LABEL_SIZE } from '../markerStyle';
+import { useMarkerPosition, type MotionStore } from '../motionStore';
 import type { MapMarker } from '../types';
-import { useAnimatedCamera } from './useAnimatedCamera';
 
 /** Trail points lie close together, so a full-size target would cover its neighbors. */
 const POINT_TOUCH_SIZE = 28;
@@ -21,11 +20,9 @@ interface MarkerViewProps {
 
 export function MarkerView({ marker, viewport, motionStore }: MarkerViewProps): ReactNode {
   const style = getMarkerStyle(marker, useTheme().colors);
-  const move = useMarkerMove(motionStore, marker);
-  const position = useAnimatedCamera({ ...projectToWorld(move.coordinate), zoom: 0 }, move.durationMs, Easing.linear);
-  const { x, y } = convertWorldToScreen(position, viewport);
+  const { x, y } = convertWorldToScreen(useMarkerPosition(motionStore, marker), viewport);
   const size = marker.kind === 'point' ? POINT_TOUCH_SIZE : MIN_TOUCH_SIZE;
-  const rotate = `${getMarkerHeadingDeg(marker) + (style.iconRotationDeg ?? 0)}deg`;
+  const rotate = `${style.iconRotationDeg ?? 0}deg`;
 
   return (
     <Pressable

@@ -7,10 +7,10 @@ import { panCamera, unprojectFromScreen, zoomCamera, type Viewport } from '../ca
 import { MapFrame } from '../MapFrame';
 import { MapOverlay } from '../MapOverlay';
 import type { MapViewProps } from '../types';
+import { useAnimatedCamera } from '../useAnimatedCamera';
 import type { MapState } from '../useMapState';
 import { MarkerView } from './MarkerView';
 import { CircleShape, PolygonShape, PolylineShape } from './shapes';
-import { useAnimatedCamera } from './useAnimatedCamera';
 
 const CAMERA_EASING = Easing.out(Easing.cubic);
 const MAX_TAP_DISTANCE = 8;

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { interpolateCamera, type Camera } from '../camera';
+import { interpolateCamera, type Camera } from './camera';
 
 /** Returns the current frame of a transition to `target`, which starts again whenever `target` changes. */
 export function useAnimatedCamera(target: Camera, durationMs: number, easing: (fraction: number) => number): Camera {
