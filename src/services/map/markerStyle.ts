@@ -5,6 +5,8 @@ import type { MarkerAppearance } from './types';
 const DEVICE_ICONS = { vehicle: 'car-sport', watch: 'watch', pet: 'paw' } as const satisfies Record<AccentName, string>;
 const PLACE_ICONS = { alarm: 'warning', home: 'home', school: 'school' } as const;
 const ARROW_ICON_HEADING_DEG = 45;
+/** Trail points lie close together, so a full-size target would cover its neighbors. */
+const POINT_TOUCH_SIZE = 28;
 
 export const POLYLINE_WIDTH = 4;
 export const SHAPE_STROKE_WIDTH = 1.5;
@@ -64,7 +66,7 @@ export function getMarkerStyle(appearance: MarkerAppearance, colors: Colors): Ma
         : { ...disc, icon: 'navigate', iconRotationDeg: appearance.headingDeg - ARROW_ICON_HEADING_DEG };
     }
     case 'point':
-      return createRingStyle(colors.accent, colors, 10);
+      return { ...createRingStyle(colors.accent, colors, 10), haloDiameter: POINT_TOUCH_SIZE };
     case 'number':
       return { ...createRingStyle(colors.text, colors, 26), label: String(appearance.value), zIndex: 2 };
     case 'user':

@@ -9,9 +9,6 @@ import { getMarkerStyle, MARKER_ICON_SIZE, MARKER_LABEL_SIZE } from '../markerSt
 import { useMarkerPosition, type MotionStore } from '../motionStore';
 import type { MapMarker } from '../types';
 
-/** Trail points lie close together, so a full-size target would cover its neighbors. */
-const POINT_TOUCH_SIZE = 28;
-
 interface MarkerViewProps {
   marker: MapMarker;
   viewport: Viewport;
@@ -21,7 +18,7 @@ interface MarkerViewProps {
 export function MarkerView({ marker, viewport, motionStore }: MarkerViewProps): ReactNode {
   const style = getMarkerStyle(marker, useTheme().colors);
   const { x, y } = convertWorldToScreen(useMarkerPosition(motionStore, marker), viewport);
-  const size = marker.kind === 'point' ? POINT_TOUCH_SIZE : MIN_TOUCH_SIZE;
+  const size = marker.kind === 'point' ? style.haloDiameter : MIN_TOUCH_SIZE;
   const rotate = `${style.iconRotationDeg ?? 0}deg`;
 
   return (
