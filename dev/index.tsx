@@ -1,15 +1,22 @@
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { App } from '@/App';
 
 import { getDevApiUrl } from './apiUrl';
+import { SimulatorPanel } from './panel/SimulatorPanel';
 import { createDevServices } from './services';
 
 const services = createDevServices(getDevApiUrl());
+const isAutomatedBrowser = navigator.webdriver;
 
-function DevRoot(): ReactElement {
-  return <App services={services} />;
+function DevRoot(): ReactNode {
+  return (
+    <>
+      <App services={services} />
+      {!isAutomatedBrowser && <SimulatorPanel />}
+    </>
+  );
 }
 
 registerRootComponent(DevRoot);

@@ -26,6 +26,7 @@ function expectNoErrors(app: AppDriver): void {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   createSimulator: async ({}, provide) => {
     const imeis: string[] = [];
     await provide(async (type, options) => {

@@ -25,7 +25,7 @@ export const webServers: PlaywrightTestConfig['webServer'] = shouldReuseServers
       {
         ...serverDefaults,
         name: 'server',
-        command: 'tsx scripts/run-python.ts -m dev --reset --no-seed',
+        command: 'npx --no -- tsx scripts/run-python.ts -m dev --reset --no-seed',
         url: `${API_URL}/health`,
         env: {
           DATABASE_URL: getDatabaseUrl(),
@@ -41,8 +41,8 @@ export const webServers: PlaywrightTestConfig['webServer'] = shouldReuseServers
       {
         ...serverDefaults,
         name: 'metro',
-        command: `expo start dev --dev-client --port ${metroPort}`,
+        command: `npx --no -- expo start dev --dev-client --port ${metroPort}`,
         url: `${APP_URL}/status`,
         env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: apiPort },
       },
-    ].map((server) => ({ ...server, command: `npx --no -- ${server.command}` }));
+    ];
