@@ -12,11 +12,13 @@ export function parsePhoneInput(text: string, country = getPhoneCountry()): stri
   // Contact apps paste direction marks, non-breaking hyphens and narrow spaces.
   const digits = text.normalize('NFKC').replace(/[^+\p{Nd}]/gu, '');
   const parsed = parsePhoneNumberFromString(digits, country);
-  if (parsed?.isValid()) return parsed.number;
+  if (parsed?.isValid() && parsed.formatNational().replace(/\D/g, '') === digits) return parsed.number;
+  // Digits that are not how `country` writes its numbers can still be valid there, so the Russian form goes first.
   const international = digits.replace(/^00/, '+').replace(/^8(?=\d{10}$)/, '+7');
   const reparsed = parsePhoneNumberFromString(international, country);
   // A data SIM's number can be outside the known ranges, so an international number needs only a possible length.
-  return international.startsWith('+') && reparsed?.isPossible() ? reparsed.number : null;
+  const isAcceptable = international.startsWith('+') ? reparsed?.isPossible() : reparsed?.isValid();
+  return reparsed && isAcceptable ? reparsed.number : null;
 }
 
 export function formatPhoneNumber(e164Number: string): string {

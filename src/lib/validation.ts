@@ -7,7 +7,10 @@ export const CODE_LENGTH = 6;
 
 /** Returns a schema whose output is `parse(text)`, and which fails with `message` when that is null. */
 function createParsedSchema(parse: (text: string) => string | null, message: string): z.ZodType<string, string> {
-  return z.string().transform(parse).pipe(z.string(message));
+  return z
+    .string()
+    .transform((text) => parse(text))
+    .pipe(z.string(message));
 }
 
 function parseAddress(text: string): string | null {
