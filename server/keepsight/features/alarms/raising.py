@@ -34,7 +34,10 @@ def raise_alarm(
     place_name: str | None = None,
     speed_kmh: float | None = None,
 ) -> Alarm:
-    """Store an alarm. Without `location` it takes the device's last known position, if there is one."""
+    """Store an alarm. `location` defaults to the last known position, and `place_name` to the fence around it."""
+    # The fix check raises overspeed from fixes that can be far from the device's present fence.
+    if place_name is None and alarm_type is not AlarmType.OVERSPEED and device.monitor.place_left_at is None:
+        place_name = device.monitor.place_name
     alarm = Alarm(
         device_id=device.id,
         type=alarm_type,

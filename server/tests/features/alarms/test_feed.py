@@ -7,7 +7,7 @@ from keepsight.features.alarms.models import AlarmType
 from tests.support.alarms import create_alarm, list_feed, list_feed_types, remove_viewer
 from tests.support.events import open_event_stream, receive_event
 from tests.support.factories import add_viewer
-from tests.support.hardware import HOME, create_fix, report_telemetry
+from tests.support.hardware import HOME, POINT_800_M_NORTH, create_fix, report_route, report_telemetry
 
 
 def test_feed_merges_devices_newest_first(owner, vehicle, watch, clock):
@@ -140,3 +140,15 @@ def test_viewer_gets_the_alarm_event(vehicle, other_account):
         event = receive_event(socket, "alarm")
 
     assert [event["payload"]] == list_feed(other_account)
+
+
+@pytest.mark.parametrize(("route", "expected"), [([HOME] * 2, "Home"), ([POINT_800_M_NORTH] * 2, None)])
+def test_device_alarm_is_named_after_the_fence_that_the_device_is_in(owner, vehicle, clock, route, expected):
+    report_telemetry(vehicle, fix=create_fix(HOME))
+    fence = {"name": "Home", "shape": "circle", "points": [HOME], "radiusM": 500, "onEnter": True, "onExit": True}
+    owner.post(f"/devices/{vehicle.id}/fences", json=fence)
+    report_route(vehicle, clock, route)
+
+    report_telemetry(vehicle, alarm_types=(AlarmType.VIBRATION,))
+
+    assert list_feed(owner, type="vibration")[0]["placeName"] == expected
