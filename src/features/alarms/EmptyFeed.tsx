@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/states';
+import { useIsOnline } from '@/stores/connectivity';
+
+interface Props {
+  hasDevices: boolean;
+  isFiltered: boolean;
+  onClearFilter: () => void;
+}
+
+export function EmptyFeed({ hasDevices, isFiltered, onClearFilter }: Props): ReactNode {
+  const isOnline = useIsOnline();
+  if (!hasDevices) {
+    return (
+      <EmptyState
+        icon="notifications"
+        title="No alarms yet"
+        message="Add a tracker, a watch or a collar, and its alarms will appear here."
+      >
+        <Button label="Bind a device" icon="add" isDisabled={!isOnline} onPress={() => router.push('/bind')} />
+      </EmptyState>
+    );
+  }
+  if (isFiltered) {
+    return (
+      <EmptyState icon="funnel" title="No alarms match" message="There are no alarms for this device and type.">
+        <Button label="Show all alarms" variant="secondary" onPress={onClearFilter} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="shield-checkmark"
+      color="success"
+      title="All quiet"
+      message="An SOS, a low battery or leaving an area you have set will appear here."
+    >
+      <Button label="Go to Devices" variant="secondary" onPress={() => router.navigate('/')} />
+    </EmptyState>
+  );
+}
