@@ -1,0 +1,1 @@
+export { FenceScreen as default } from '@/features/fences/FenceScreen';

@@ -1,0 +1,1 @@
+export { FenceListScreen as default } from '@/features/fences/FenceListScreen';

@@ -1,0 +1,1 @@
+export { NewFenceScreen as default } from '@/features/fences/NewFenceScreen';

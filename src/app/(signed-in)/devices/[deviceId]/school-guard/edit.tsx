@@ -1,0 +1,1 @@
+export { GuardEditorScreen as default } from '@/features/school-guard/GuardEditorScreen';

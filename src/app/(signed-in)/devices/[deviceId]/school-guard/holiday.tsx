@@ -1,0 +1,1 @@
+export { HolidayScreen as default } from '@/features/school-guard/HolidayScreen';

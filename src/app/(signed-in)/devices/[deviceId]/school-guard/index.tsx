@@ -1,0 +1,1 @@
+export { SchoolGuardScreen as default } from '@/features/school-guard/SchoolGuardScreen';
