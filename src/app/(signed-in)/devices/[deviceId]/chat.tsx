@@ -1,0 +1,1 @@
+export { DeviceChatScreen as default } from '@/features/chat/ThreadScreen';
