@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { App } from '@/App';
+import { ServicesProvider } from '@/services/ServicesProvider';
 
 import { getDevApiUrl } from './apiUrl';
 import { SimulatorPanel } from './panel/SimulatorPanel';
@@ -14,7 +15,7 @@ function DevRoot(): ReactNode {
   return (
     <>
       <App services={services} />
-      {!isAutomatedBrowser && <SimulatorPanel />}
+      <ServicesProvider value={services}>{!isAutomatedBrowser && <SimulatorPanel />}</ServicesProvider>
     </>
   );
 }

@@ -4,18 +4,22 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { EmptyState } from '@/components/states';
+import { useServices } from '@/services/ServicesProvider';
 import { endSession, startSession } from '@/stores/session';
 
 import { ErrorBanner } from './parts';
 import { devClient, useTestLogins } from './queries';
 
 export function LoginList({ onSignedIn }: { onSignedIn: () => void }): ReactNode {
+  const { tokenStorage } = useServices();
   const { data: logins } = useTestLogins();
   const signIn = useMutation({
     mutationFn: async (email: string) => {
       // The request gives the app time to unmount the previous user's screens.
       endSession();
-      startSession((await devClient.createAccount({ emailOrPhone: email })).token);
+      const { token } = await devClient.createAccount({ emailOrPhone: email });
+      await tokenStorage.save(token);
+      startSession(token);
     },
     onSuccess: onSignedIn,
   });

@@ -14,7 +14,7 @@ import { useSimulatorControl, type ControlProps } from './queries';
 import { TrackerControls } from './TrackerControls';
 import { WatchControls } from './WatchControls';
 
-const MAX_COMMAND_LENGTH = 44;
+const MAX_COMMAND_LENGTH = 36;
 const BATTERY_OPTIONS = [5, 20, 50, 84, 100].map((value) => ({ value, label: `${value}%` }));
 const REPLY_OPTIONS = [
   { value: 'normal', label: 'Normal' },

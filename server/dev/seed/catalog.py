@@ -22,7 +22,7 @@ TEST_LOGINS = [OWNER, VIEWER, NEIGHBOR, SECOND_NEIGHBOR, THIRD_NEIGHBOR]
 
 CAR = UnitSpec(build_imei(1), DeviceType.VEHICLE, "Family car", is_moving=True)
 WATCH = UnitSpec(build_imei(2), DeviceType.WATCH, "Mila")
-COLLAR = UnitSpec(build_imei(3), DeviceType.PET, "Pixel")
+COLLAR = UnitSpec(build_imei(3), DeviceType.PET, "Pixel", is_moving=True)
 NEIGHBOR_WATCH = UnitSpec(build_imei(11), DeviceType.WATCH, "Leo", SCHOOL)
 NEIGHBOR_COLLAR = UnitSpec(build_imei(12), DeviceType.PET, "Biscuit", PARK)
 SECOND_NEIGHBOR_COLLAR = UnitSpec(build_imei(13), DeviceType.PET, "Luna", convert_to_coordinate(6, 5))
