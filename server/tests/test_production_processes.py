@@ -84,7 +84,6 @@ def test_fix_reaches_the_event_stream(deployment, token, bound_tracker):
     assert (event["deviceId"], event["payload"]["lat"]) == (device_id, 50)
 
 
-@pytest.mark.xfail(reason="Python warnings, such as Celery's about running as root, bypass the log formatter")
 def test_every_log_line_is_json(deployment, bound_tracker):
     assert [line for line in deployment.read_logs().splitlines() if not line.startswith("{")] == []
 

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from keepsight.api import event_stream, health
 from keepsight.api.error_handlers import ERROR_RESPONSES, add_error_handlers
+from keepsight.api.middleware import BodyLimitErrorMiddleware, DefaultHeadersMiddleware
 from keepsight.config import get_settings
 from keepsight.features import import_feature_modules
 
@@ -34,6 +35,8 @@ def create_app() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     add_error_handlers(app)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
     for module in [health, event_stream, *import_feature_modules("router")]:
         app.include_router(module.router, max_body_size=MAX_JSON_BODY_BYTES)
     return app
