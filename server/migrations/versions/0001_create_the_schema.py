@@ -122,6 +122,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_owner_id"), "devices", ["owner_id"], unique=False)
     op.create_table(
+        "access_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_access_requests_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_access_requests_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_requests")),
+        sa.UniqueConstraint("device_id", "user_id", name=op.f("uq_access_requests_device_id_user_id")),
+    )
+    op.create_index(op.f("ix_access_requests_user_id"), "access_requests", ["user_id"], unique=False)
+    op.create_table(
         "alarms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -390,6 +405,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fences_device_id"), "fences", ["device_id"], unique=False)
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_invites_device_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("device_id", "address", name=op.f("uq_invites_device_id_address")),
+    )
+    op.create_index(op.f("ix_invites_address"), "invites", ["address"], unique=False)
+    op.create_table(
         "phone_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -605,6 +631,8 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_table("school_guards")
     op.drop_table("phone_entries")
+    op.drop_index(op.f("ix_invites_address"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
     op.drop_table("fences")
     op.drop_table("device_states")
@@ -626,6 +654,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_alarms_device_id_type_created_at"), table_name="alarms")
     op.drop_index(op.f("ix_alarms_device_id_ts_id"), table_name="alarms")
     op.drop_table("alarms")
+    op.drop_index(op.f("ix_access_requests_user_id"), table_name="access_requests")
+    op.drop_table("access_requests")
     op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_hardware_units_imei"), table_name="hardware_units")

@@ -22,3 +22,8 @@ class User(Base):
     pet_discoverable: Mapped[bool] = mapped_column(default=False)
     units: Mapped[Units] = mapped_column(default=Units.METRIC)
     muted_alarm_types: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+
+    @property
+    def addresses(self) -> list[str]:
+        """One or two, with the e-mail address first."""
+        return [address for address in (self.email, self.phone) if address]

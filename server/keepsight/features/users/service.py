@@ -2,7 +2,6 @@ from sqlalchemy.orm import Session
 
 from keepsight.features.users.addresses import find_user_by_address, is_email_address
 from keepsight.features.users.models import User
-from keepsight.features.users.schemas import UserUpdate
 from keepsight.schemas import MAX_NAME_LENGTH
 
 DEFAULT_DISPLAY_NAME = "Keepsight user"
@@ -18,8 +17,3 @@ def get_or_create_user(session: Session, *, address: str) -> User:
     session.add(user)
     session.flush()
     return user
-
-
-def update_user(user: User, *, changes: UserUpdate) -> None:
-    for field, value in changes.model_dump(exclude_none=True, by_alias=False).items():
-        setattr(user, field, value)
