@@ -1,5 +1,7 @@
 import type { Device } from '@/api/types';
 
-export function useTodayDistanceKm(_device: Device): number | undefined {
-  return undefined;
+import { useCurrentWeek } from './queries';
+
+export function useTodayDistanceKm(device: Device): number | undefined {
+  return useCurrentWeek(device)?.today?.distanceKm;
 }
