@@ -56,7 +56,7 @@ export const Waveform = memo(function Waveform(props: WaveformProps): ReactNode 
     >
       <View style={StyleSheet.absoluteFill}>{renderBars(color)}</View>
       {progress && (
-        <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
+        <Animated.View testID="waveform-progress" style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
           <Animated.View style={contentStyle}>{renderBars(activeColor)}</Animated.View>
         </Animated.View>
       )}

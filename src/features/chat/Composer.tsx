@@ -14,7 +14,6 @@ import type { ClipPlayer } from './useClipPlayback';
 import { useClipRecorder } from './useClipRecorder';
 
 const MAX_BODY_LENGTH = 1000;
-const COUNTER_THRESHOLD = 900;
 const CONTROL_HEIGHT = 48;
 
 interface Props {
@@ -24,8 +23,8 @@ interface Props {
 }
 
 function getIdleHint(characterCount: number, isOnline: boolean): string {
-  if (characterCount >= COUNTER_THRESHOLD) return `${characterCount} of ${MAX_BODY_LENGTH} characters`;
-  return isOnline ? 'Hold to record, up to 60 s' : "Text is sent when you're back online";
+  if (!isOnline) return "Text is sent when you're back online";
+  return characterCount > 0 ? `${characterCount} of ${MAX_BODY_LENGTH} characters` : 'Hold to record, up to 60 s';
 }
 
 export function Composer({ threadId, acceptsText, player }: Props): ReactNode {

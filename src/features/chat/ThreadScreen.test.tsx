@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { createMessage, createMessageRange, createThread, createVoiceMessage, mockThread } from '@test/chatFactories';
@@ -12,7 +12,7 @@ const CHAT_URL = '/devices/watch-1/chat';
 const devices = [createDevice({ type: 'watch' }), createDevice({ type: 'pet' })];
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('invites the first message in an empty thread', async () => {
