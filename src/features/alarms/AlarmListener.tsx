@@ -1,9 +1,12 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useProfile, useUnits } from '@/api/profile';
 import type { Alarm } from '@/api/types';
 import { useServerEvent } from '@/api/useServerEvent';
+import { answerQuestion } from '@/components/confirmation';
 import { usePermission } from '@/components/permissions';
 import { useDevices } from '@/features/devices/queries';
 import { useServices } from '@/services/ServicesProvider';
@@ -63,6 +66,7 @@ function usePermissionRequest(): void {
 /** Opens the alarm of a tapped notification, and the alert of the newest unread SOS. */
 function useAlarmNavigation(): void {
   const { notifications } = useServices();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const pathname = usePathname();
   const { data, isFetchedAfterMount } = useUnreadAlarms();
   // The saved summary can hold an SOS that has since been read on another phone.
@@ -70,6 +74,10 @@ function useAlarmNavigation(): void {
 
   const openRoute = useEffectEvent((href: string) => {
     if (pathname === href) return;
+    // These are drawn above every screen, so they would cover the alarm.
+    dismissSheets();
+    answerQuestion(false);
+    Keyboard.dismiss();
     if (pathname.startsWith('/sos/') && href.startsWith('/sos/')) router.replace(href as Href);
     else router.navigate(href as Href);
   });

@@ -8,7 +8,6 @@ import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
 import { callNumber, openDirections } from '@/features/devices/externalActions';
 import { formatMoment } from '@/lib/time';
 import { space } from '@/theme';
@@ -17,12 +16,8 @@ import { getAlarmCoordinate } from './alarmPosition';
 import { ALARM_TYPES, getAlarmColor } from './alarmTypes';
 import { describeAlarm } from './wording';
 
-function PositionBanner({ alarm, now }: { alarm: Alarm; now: number }): ReactNode {
-  if (alarm.fixFreshness === 'current') return null;
-  if (!alarm.fixAt) {
-    const message = `The ${DEVICE_TYPES[alarm.deviceType].noun} had not found GPS yet, so there is no place to show.`;
-    return <Banner tone="warning" icon="location" title="No location" message={message} />;
-  }
+function LastKnownBanner({ alarm, now }: { alarm: Alarm; now: number }): ReactNode {
+  if (!alarm.fixAt || alarm.fixFreshness === 'current') return null;
   const message = `It is from ${formatMoment(alarm.fixAt, now)}. ${alarm.deviceName} may have been somewhere else.`;
   return <Banner tone="warning" icon="location" title="Last known location" message={message} />;
 }
@@ -40,7 +35,7 @@ export function AlarmSummary({ alarm, now }: { alarm: Alarm; now: number }): Rea
           <Text color="textMuted">{message}</Text>
         </View>
       </View>
-      <PositionBanner alarm={alarm} now={now} />
+      <LastKnownBanner alarm={alarm} now={now} />
     </>
   );
 }

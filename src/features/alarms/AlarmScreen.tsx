@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Alarm, Device } from '@/api/types';
 import { MapScreen, useMapPadding } from '@/components/MapScreen';
 import { Pill } from '@/components/Pill';
-import { Screen } from '@/components/Screen';
+import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
 import { useDevice } from '@/features/devices/queries';
 import { useFenceShapes } from '@/features/fences/useFenceShapes';
 import type { Coordinate } from '@/lib/geo';
@@ -19,6 +19,7 @@ import { ThemeProvider } from '@/theme';
 import { AlarmFallback } from './AlarmFallback';
 import { AlarmActions, AlarmSummary } from './AlarmPanel';
 import { getAlarmCoordinate } from './alarmPosition';
+import { NoLocationNotice } from './NoLocationNotice';
 import { useAlarm, useMarkAlarmRead } from './queries';
 
 function useMarkReadWhenVisible({ id, read }: Alarm): void {
@@ -57,22 +58,17 @@ function AlarmDetails({ alarm }: { alarm: Alarm }): ReactNode {
 
   const coordinate = getAlarmCoordinate(alarm);
   const time = `${formatDay(alarm.ts, now)} · ${formatClockTime(alarm.ts)}`;
-  const summary = <AlarmSummary alarm={alarm} now={now} />;
-  const actions = <AlarmActions alarm={alarm} device={device} />;
-  if (!coordinate) {
-    return (
-      <Screen title="Alarm" subtitle={time} footer={actions}>
-        {summary}
-      </Screen>
-    );
-  }
+  const map = coordinate ? (
+    <AlarmMap key={alarm.id} alarm={alarm} device={device} coordinate={coordinate} />
+  ) : (
+    <NoLocationNotice
+      title="No location"
+      message={`The ${DEVICE_TYPES[device.type].noun} had not found GPS yet, so there is no place to show.`}
+    />
+  );
   return (
-    <MapScreen
-      center={<Pill label={time} />}
-      map={<AlarmMap key={alarm.id} alarm={alarm} device={device} coordinate={coordinate} />}
-      footer={actions}
-    >
-      {summary}
+    <MapScreen center={<Pill label={time} />} map={map} footer={<AlarmActions alarm={alarm} device={device} />}>
+      <AlarmSummary alarm={alarm} now={now} />
     </MapScreen>
   );
 }

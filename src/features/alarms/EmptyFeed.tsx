@@ -26,7 +26,7 @@ export function EmptyFeed({ hasDevices, isFiltered, onClearFilter }: Props): Rea
   }
   if (isFiltered) {
     return (
-      <EmptyState icon="funnel" title="No alarms match" message="There are no alarms for this device and type.">
+      <EmptyState icon="funnel" title="No alarms match" message="Nothing has been reported for these filters.">
         <Button label="Show all alarms" variant="secondary" onPress={onClearFilter} />
       </EmptyState>
     );

@@ -4,17 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useUnits } from '@/api/profile';
 import type { Alarm } from '@/api/types';
 import { useCardStyle } from '@/components/Card';
-import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
 import { formatMoment } from '@/lib/time';
 import { formatQuantity, getLengthQuantity } from '@/lib/units';
 import type { MapController } from '@/services/map/types';
 import { useServices } from '@/services/ServicesProvider';
-import { space, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import type { SosPosition } from './alarmPosition';
+import { NoLocationNotice } from './NoLocationNotice';
 
 const MIN_MAP_HEIGHT = 140;
 
@@ -24,13 +23,24 @@ export function SosMap({ alarm, position, now }: { alarm: Alarm; position: SosPo
   const cardStyle = useCardStyle();
   const units = useUnits();
   const mapRef = useRef<MapController>(null);
-  const { lat, lon, accuracyM, isLastKnown } = position;
+  const { lat, lon, accuracyM, placeName, isLastKnown } = position;
   useEffect(() => mapRef.current?.centerOn({ lat, lon }), [lat, lon]);
 
   const fixTime = formatMoment(position.fixAt, now);
-  const accuracy = accuracyM ? `Accurate to ${formatQuantity(getLengthQuantity(accuracyM, units))}` : undefined;
+  const details = [
+    placeName && `Near ${placeName}`,
+    accuracyM && `Accurate to ${formatQuantity(getLengthQuantity(accuracyM, units))}`,
+  ];
   return (
     <View style={[cardStyle, styles.card]}>
+      <ListRow
+        icon="location"
+        color={isLastKnown ? 'warning' : 'text'}
+        title={isLastKnown ? `Last known location, ${fixTime}` : `Location from ${fixTime}`}
+        subtitle={
+          isLastKnown ? 'It is from before the SOS and may be out of date.' : details.filter(Boolean).join(' · ')
+        }
+      />
       <View style={styles.map}>
         <MapView
           ref={mapRef}
@@ -44,12 +54,6 @@ export function SosMap({ alarm, position, now }: { alarm: Alarm; position: SosPo
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <ListRow
-        icon="location"
-        color={isLastKnown ? 'warning' : 'accent'}
-        title={isLastKnown ? `Last known location, ${fixTime}` : `Location from ${fixTime}`}
-        subtitle={isLastKnown ? `From before the SOS. ${alarm.deviceName} may be somewhere else.` : accuracy}
-      />
     </View>
   );
 }
@@ -57,12 +61,11 @@ export function SosMap({ alarm, position, now }: { alarm: Alarm; position: SosPo
 export function SosMapPlaceholder({ alarm }: { alarm: Alarm }): ReactNode {
   const cardStyle = useCardStyle();
   return (
-    <View style={[cardStyle, styles.card, styles.placeholder]}>
-      <IconTile name="location" color="warning" size={48} />
-      <Text variant="subheading">No location yet</Text>
-      <Text color="textMuted" isCentered>
-        {`The ${DEVICE_TYPES[alarm.deviceType].noun} has no GPS signal. The map appears here as soon as it has one.`}
-      </Text>
+    <View style={[cardStyle, styles.card]}>
+      <NoLocationNotice
+        title="No location yet"
+        message={`The ${DEVICE_TYPES[alarm.deviceType].noun} has no GPS signal. The map appears here as soon as it has one.`}
+      />
     </View>
   );
 }
@@ -70,5 +73,4 @@ export function SosMapPlaceholder({ alarm }: { alarm: Alarm }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT },
-  placeholder: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,8 @@ import { getSosPosition } from './alarmPosition';
 import { useAlarm, useMarkAlarmsRead } from './queries';
 import { SosMap, SosMapPlaceholder } from './SosMap';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 /** A collar takes no calls, and a viewer gets a tracker's number masked. */
 function getCallableNumber(device: Device | null | undefined): string | null {
   return device && (device.type === 'watch' || (device.type === 'vehicle' && device.role === 'owner'))
@@ -40,7 +42,12 @@ function SosHeading({ alarm, now }: { alarm: Alarm; now: number }): ReactNode {
           </Text>
         </View>
       </View>
-      <Text role="heading" variant="title" isCentered numberOfLines={3} maxFontSizeMultiplier={1.2}>
+      <Text
+        role="heading"
+        variant={alarm.deviceName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+        isCentered
+        maxFontSizeMultiplier={1.2}
+      >
         {alarm.deviceType === 'watch' ? `${alarm.deviceName} needs help` : `SOS from ${alarm.deviceName}`}
       </Text>
       <Text variant="overline">{`${formatTimeAgo(alarm.ts, now)} · ${formatClockTime(alarm.ts)}`}</Text>
@@ -115,6 +122,7 @@ export function SosScreen(): ReactNode {
   const { alarmId } = useLocalSearchParams<{ alarmId: string }>();
   const query = useAlarm(alarmId);
   if (!query.data) return <AlarmFallback title="SOS" query={query} />;
+  if (query.data.type !== 'sos') return <Redirect href={`/alarms/${alarmId}`} />;
   return (
     <ThemeProvider accent={query.data.deviceType}>
       <SosAlert alarm={query.data} />

@@ -8,6 +8,7 @@ export interface SosPosition extends Coordinate {
   /** Whether the fix is from before the SOS, so that the device may have been elsewhere. */
   isLastKnown: boolean;
   accuracyM?: number;
+  placeName?: string | null;
 }
 
 const MAX_CURRENT_FIX_AGE_S = 60;
@@ -21,9 +22,15 @@ export function getSosPosition(alarm: Alarm, device: Device | null | undefined):
   const latest = device?.lastPosition;
   if (latest && (!alarm.fixAt || Date.parse(latest.ts) >= Date.parse(alarm.fixAt))) {
     const isLastKnown = differenceInSeconds(alarm.ts, latest.ts) > MAX_CURRENT_FIX_AGE_S;
-    return { lat: latest.lat, lon: latest.lon, fixAt: latest.ts, accuracyM: latest.accuracyM, isLastKnown };
+    const placeName = device.place?.leftAt ? null : device.place?.name;
+    return { lat: latest.lat, lon: latest.lon, fixAt: latest.ts, accuracyM: latest.accuracyM, placeName, isLastKnown };
   }
   const coordinate = getAlarmCoordinate(alarm);
   if (!coordinate || !alarm.fixAt) return null;
-  return { ...coordinate, fixAt: alarm.fixAt, isLastKnown: alarm.fixFreshness !== 'current' };
+  return {
+    ...coordinate,
+    fixAt: alarm.fixAt,
+    placeName: alarm.placeName,
+    isLastKnown: alarm.fixFreshness !== 'current',
+  };
 }
