@@ -11,8 +11,8 @@ from dev.simulators.base import MAX_LOG_LENGTH, ReplyMode, SimulatedFix, Simulat
 from dev.town import HOME, Coordinate
 
 ALARM_BITS = {"sos": 16, "lowBattery": 17}
-ACKNOWLEDGED_KEYWORDS = {"LK", "AL", "TKQ", "CONFIG", "RYIMEI"}
-KEYWORDS_WITH_STATUS = {"TK", "CORRECT", "PHBX"}
+ACKNOWLEDGED_KEYWORDS = {"LK", "AL", "CONFIG"}
+KEYWORDS_WITH_STATUS = {"TK", "CORRECT"}
 """The commands that have an error reply. A unit that fails any other command does not reply."""
 
 
