@@ -201,6 +201,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_class_slots_device_id"), "class_slots", ["device_id"], unique=False)
     op.create_table(
+        "come_home_clips",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("peaks", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_come_home_clips_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_come_home_clips")),
+    )
+    op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -415,6 +426,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("device_id", "address", name=op.f("uq_invites_device_id_address")),
     )
     op.create_index(op.f("ix_invites_address"), "invites", ["address"], unique=False)
+    op.create_table(
+        "pet_profiles",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("species", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_pet_profiles_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_pet_profiles")),
+    )
     op.create_table(
         "phone_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -631,6 +651,7 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_table("school_guards")
     op.drop_table("phone_entries")
+    op.drop_table("pet_profiles")
     op.drop_index(op.f("ix_invites_address"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
@@ -647,6 +668,7 @@ def downgrade() -> None:
         "ix_commands_deferred", table_name="commands", postgresql_where=sa.text("hold_reason = 'deferredByDevice'")
     )
     op.drop_table("commands")
+    op.drop_table("come_home_clips")
     op.drop_index(op.f("ix_class_slots_device_id"), table_name="class_slots")
     op.drop_table("class_slots")
     op.drop_table("battery_readings")
