@@ -14,6 +14,8 @@ from keepsight.clock import get_current_time
 from keepsight.features.devices.binding import bind_device
 from keepsight.features.devices.models import Device
 from keepsight.features.devices.schemas import DeviceCreate
+from keepsight.features.pets.profile import update_profile
+from keepsight.features.pets.schemas import PetProfileUpdate
 from keepsight.features.units.models import Gateway
 from keepsight.features.units.service import UnitConnection, record_connections, record_gateway_heartbeat
 from keepsight.features.users.models import User
@@ -75,4 +77,7 @@ def _bind_unit(session: Session, user: User, spec: UnitSpec) -> Device:
     request = DeviceCreate(
         imei=spec.imei, type=spec.type, name=spec.name, sim_number=f"+491701{spec.imei[-7:]}", time_zone=TIME_ZONE
     )
-    return bind_device(session, user=user, request=request).device
+    device = bind_device(session, user=user, request=request).device
+    if species := catalog.PET_SPECIES.get(spec):
+        update_profile(session, device=device, changes=PetProfileUpdate(pet_name=spec.name, species=species))
+    return device

@@ -27,6 +27,7 @@ NEIGHBOR_WATCH = UnitSpec(build_imei(11), DeviceType.WATCH, "Leo", SCHOOL)
 NEIGHBOR_COLLAR = UnitSpec(build_imei(12), DeviceType.PET, "Biscuit", PARK)
 SECOND_NEIGHBOR_COLLAR = UnitSpec(build_imei(13), DeviceType.PET, "Luna", convert_to_coordinate(6, 5))
 THIRD_NEIGHBOR_COLLAR = UnitSpec(build_imei(14), DeviceType.PET, "Waffles", convert_to_coordinate(-9, 8))
+PET_SPECIES = {COLLAR: "Dog", NEIGHBOR_COLLAR: "Dog", SECOND_NEIGHBOR_COLLAR: "Cat", THIRD_NEIGHBOR_COLLAR: "Dog"}
 
 UNITS = [
     CAR,
