@@ -216,7 +216,9 @@ describe('voice', () => {
     const ts = new Date(Date.now() - 3 * 3_600_000).toISOString();
     await renderChat();
 
-    act(() => useDraftStore.setState({ drafts: [{ id: 'old', threadId: 'thread-1', ts, state: 'sending', content }] }));
+    await act(async () =>
+      useDraftStore.setState({ drafts: [{ id: 'old', threadId: 'thread-1', ts, state: 'sending', content }] }),
+    );
 
     await screen.findByText('Not sent · Tap to retry');
     expect(upload).not.toHaveBeenCalled();

@@ -22,8 +22,8 @@ interface Props {
   player: ClipPlayer;
 }
 
-function getIdleHint(characterCount: number, isOnline: boolean): string {
-  if (!isOnline) return "Text is sent when you're back online";
+function getIdleHint(characterCount: number, isOnline: boolean, acceptsText: boolean): string {
+  if (!isOnline) return acceptsText ? "Text is sent when you're back online" : "You can record when you're back online";
   return characterCount > 0 ? `${characterCount} of ${MAX_BODY_LENGTH} characters` : 'Hold to record, up to 60 s';
 }
 
@@ -98,7 +98,7 @@ export function Composer({ threadId, acceptsText, player }: Props): ReactNode {
           Too long: {characterCount} of {MAX_BODY_LENGTH} characters
         </Text>
       ) : (
-        <RecordingHint recorder={recorder} idleText={getIdleHint(characterCount, isOnline)} />
+        <RecordingHint recorder={recorder} idleText={getIdleHint(characterCount, isOnline, acceptsText)} />
       )}
     </View>
   );
