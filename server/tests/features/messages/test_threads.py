@@ -5,18 +5,10 @@ from keepsight.features.commands.instructions import PlayVoice
 from keepsight.features.devices.models import DeviceShare, DeviceType
 from keepsight.features.messages.threads import create_pet_friend_thread, delete_pet_friend_thread
 from keepsight.features.units.models import WireProtocol
-from keepsight.features.users.models import User
-from keepsight.features.users.signals import user_deleting
 from tests.support.events import open_event_stream, receive_event
 from tests.support.factories import add_viewer, create_account, create_device
 from tests.support.hardware import acknowledge_commands
 from tests.support.messages import get_thread, list_media_files, list_messages, post_audio, post_text
-
-
-def delete_user(account):
-    with open_transaction() as session:
-        user_deleting.send(session, session.get(User, account.user.id))
-        session.execute(delete(User).filter_by(id=account.user.id))
 
 
 def test_only_a_device_with_voice_has_a_thread(owner, vehicle, watch):
@@ -145,7 +137,7 @@ def test_deleting_a_user_deletes_only_their_messages_and_files(owner, other_acco
     post_audio(other_account, thread)
     own_message = post_audio(owner, thread).json()
 
-    delete_user(other_account)
+    other_account.delete("/me")
 
     assert [message["id"] for message in list_messages(owner, thread)] == [own_message["id"]]
     assert {path.parent.name for path in list_media_files()} == {own_message["id"]}
@@ -155,6 +147,6 @@ def test_queued_clip_of_a_deleted_user_is_not_delivered(other_account, watch, th
     add_viewer(watch, other_account)
     post_audio(other_account, thread)
 
-    delete_user(other_account)
+    other_account.delete("/me")
 
     assert [item for item in acknowledge_commands(watch) if isinstance(item, PlayVoice)] == []
