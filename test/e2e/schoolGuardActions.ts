@@ -1,16 +1,17 @@
+import { TZDate } from '@date-fns/tz';
+
 import { HOME, type Account, type BoundDevice } from './support';
 
 export const SCHOOL = { lat: 50.006, lon: 10.012 };
 export const STREET = { lat: 50.003, lon: 10.006 };
 const LOCAL_HOUR = 7;
+const TIME_ZONES = Intl.supportedValuesOf('timeZone');
 
 /** Binds a watch in a time zone where it is now the hour before school. */
 export async function createMorningWatch(account: Account): Promise<BoundDevice> {
   const watch = await account.createDevice('watch', { name: 'Mila' });
-  const hoursBehindUtc = ((new Date().getUTCHours() - LOCAL_HOUR + 36) % 24) - 12;
-  await account.api.patch(`/devices/${watch.id}`, {
-    timeZone: `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`,
-  });
+  const timeZone = TIME_ZONES.find((zone) => new TZDate(Date.now(), zone).getHours() === LOCAL_HOUR);
+  await account.api.patch(`/devices/${watch.id}`, { timeZone });
   return watch;
 }
 

@@ -1,15 +1,21 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
-import { MapScreen } from '@/components/MapScreen';
+import { MapScreen, useMapPadding } from '@/components/MapScreen';
 import { Pill } from '@/components/Pill';
 import { FieldError } from '@/components/TextField';
 import { goBack } from '@/lib/navigation';
-import { GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
+import type { MapPadding } from '@/services/map/types';
+import { defineStyles, GUTTER, MIN_TOUCH_SIZE, space } from '@/theme';
 
 /** The style of a ListRow or a SwitchRow that lies directly on the panel. */
 export const PANEL_ROW_STYLE = { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0, paddingVertical: 0 };
+
+/** The `padding` of an editor's MapView. It keeps the drag handles clear of the map buttons. */
+export function useEditorMapPadding(): MapPadding {
+  return { ...useMapPadding(), left: MIN_TOUCH_SIZE, right: MIN_TOUCH_SIZE };
+}
 
 interface Props {
   map: ReactNode;
@@ -27,6 +33,7 @@ interface Props {
 /** The frame of a form that is drawn on a map. */
 export function EditorLayout(props: PropsWithChildren<Props>): ReactNode {
   const { hint, errorText, saveButton, deleteButton, children, ...screenProps } = props;
+  const styles = useStyles();
   return (
     <MapScreen
       {...screenProps}
@@ -49,9 +56,16 @@ export function EditorLayout(props: PropsWithChildren<Props>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
   content: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   saveButton: { flex: 1 },
-});
+}));

@@ -54,8 +54,12 @@ export function FenceCard({ device, fence, now }: { device: Device; fence: Fence
           </Text>
           <Text variant="caption" color="textMuted">
             {describeTriggers(fence)}
-            {fence.active && fence.schedule ? ` · ${describeSchedule(fence)}` : ''}
           </Text>
+          {fence.active && fence.schedule && (
+            <Text variant="caption" color="textMuted">
+              {describeSchedule(fence)}
+            </Text>
+          )}
         </View>
         {!isOwner && <Icon name="chevron-forward" size={16} color="textMuted" />}
       </Touchable>

@@ -73,7 +73,7 @@ test('the stepper changes the radius', async () => {
 
   pressControl('button', 'Larger radius');
 
-  expect(screen.getByTestId('map-circle-outline')).toHaveProp('radiusM', 400);
+  expect(await screen.findByTestId('map-circle-outline')).toHaveProp('radiusM', 400);
 });
 
 test('saves a polygon from taps on the map', async () => {
@@ -109,11 +109,11 @@ test('Undo restores a removed point', async () => {
   await openSavedFence(createFence({ shape: 'polygon', points: SQUARE, radiusM: null }));
   pressControl('button', 'Point 2');
   pressControl('button', 'Remove point 2');
-  expect(screen.getByText('Tap to add a point · 3 of 20')).toBeOnTheScreen();
+  expect(await screen.findByText('Tap to add a point · 3 of 20')).toBeOnTheScreen();
 
   pressControl('button', 'Undo');
 
-  expect(screen.getByText('Tap to add a point · 4 of 20')).toBeOnTheScreen();
+  expect(await screen.findByText('Tap to add a point · 4 of 20')).toBeOnTheScreen();
 });
 
 test('saves the active days and hours', async () => {
@@ -177,7 +177,7 @@ test('asks before discarding a moved fence', async () => {
 
 test('deletes a fence after a confirmation', async () => {
   await openSavedFence();
-  mockRoute('delete', `${PATH}/fence-1`, () => mockRoute('get', PATH, []) && null);
+  mockRoute('delete', `${PATH}/fence-1`, null);
 
   pressControl('button', 'Delete fence');
   fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { getErrorText } from '@/api/errors';
 import type { Device, DeviceType, Schemas } from '@/api/types';
 import { Button, IconButton } from '@/components/Button';
+import { useCardStyle } from '@/components/Card';
 import { useConfirm, useDiscardGuard } from '@/components/confirmation';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { showErrorToast } from '@/components/toast';
@@ -45,6 +46,7 @@ function getInitialOutline({ type, lastPosition }: Device, fence?: Fence): Outli
 export function FenceEditor({ device, fence, onSave, onDelete }: Props): ReactNode {
   const isOnline = useIsOnline();
   const confirm = useConfirm();
+  const cardStyle = useCardStyle();
   const mapRef = useRef<MapController>(null);
   const [state, dispatch] = useReducer(reduceOutline, getInitialOutline(device, fence), createOutlineState);
   const form = useForm({ resolver: zodResolver(fenceFormSchema), defaultValues: getFormValues(fence) });
@@ -76,7 +78,7 @@ export function FenceEditor({ device, fence, onSave, onDelete }: Props): ReactNo
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await onDelete?.().then(closeEditor, showErrorToast);
+    if (isConfirmed) await onDelete?.().then(closeEditor, (error) => showErrorToast(error));
   }
 
   function setRadius(radiusM: number): void {
@@ -103,12 +105,13 @@ export function FenceEditor({ device, fence, onSave, onDelete }: Props): ReactNo
             icon="remove-circle-outline"
             label={`Remove point ${selectedIndex + 1}`}
             onPress={() => dispatch({ type: 'removeSelectedPoint' })}
+            style={cardStyle}
           />
         ) : (
           <CenterButtons device={device} mapRef={mapRef} />
         )
       }
-      panelHeight="53%"
+      panelHeight="54%"
       errorText={outlineErrorText ?? errors.days?.message ?? errors.root?.message}
       saveButton={<Button label={`Save ${noun}`} onPress={saveFence} isLoading={isSubmitting} isDisabled={!isOnline} />}
       deleteButton={

@@ -2,13 +2,13 @@ import { useState, type Dispatch, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Device } from '@/api/types';
-import { useMapPadding } from '@/components/MapScreen';
 import { getDeviceMarkers } from '@/features/devices/status';
 import { useNow } from '@/lib/useNow';
 import type { MapController, MapDragHandle } from '@/services/map/types';
 import { useServices } from '@/services/ServicesProvider';
 import { useTheme } from '@/theme';
 
+import { useEditorMapPadding } from './EditorLayout';
 import { buildMapShapes } from './mapShapes';
 import { getHandleCoordinates, getVertices, MAX_POINT_COUNT, type FenceShape } from './outline';
 import type { OutlineAction, OutlineState } from './outlineReducer';
@@ -41,7 +41,7 @@ interface Props {
 export function OutlineMap({ mapRef, device, state, dispatch, isInvalid }: Props): ReactNode {
   const { MapView } = useServices();
   const { colors } = useTheme();
-  const padding = useMapPadding();
+  const padding = useEditorMapPadding();
   const now = useNow(10_000);
   const { outline, selectedIndex } = state;
   // A map without coordinates would zoom to the first point that is placed.

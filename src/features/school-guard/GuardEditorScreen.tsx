@@ -88,7 +88,7 @@ function GuardEditor({ device, guard }: { device: Device; guard: SchoolGuard | n
       }
       hint={`Tap to ${places[selectedKind] ? 'move' : 'place'} ${selectedKind}`}
       mapButtons={<CenterButtons device={device} mapRef={mapRef} />}
-      panelHeight="44%"
+      panelHeight="46%"
       errorText={issue?.message ?? (save.error ? getErrorText(save.error) : undefined)}
       saveButton={
         <Button label="Save School Guard" onPress={saveGuard} isLoading={save.isPending} isDisabled={!isOnline} />

@@ -2,8 +2,8 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Device } from '@/api/types';
-import { useMapPadding } from '@/components/MapScreen';
 import { getDeviceMarkers } from '@/features/devices/status';
+import { useEditorMapPadding } from '@/features/fences/EditorLayout';
 import type { Coordinate } from '@/lib/geo';
 import { useNow } from '@/lib/useNow';
 import type { MapController } from '@/services/map/types';
@@ -35,7 +35,7 @@ interface Props {
 export function PlacesMap({ mapRef, device, places, selectedKind, onSelect, onMove }: Props): ReactNode {
   const { MapView } = useServices();
   const { colors } = useTheme();
-  const padding = useMapPadding();
+  const padding = useEditorMapPadding();
   const now = useNow(10_000);
   const [initialCoordinates] = useState(() => getPlaceBounds(places, places.school ? undefined : SEARCH_RADIUS_M));
   return (

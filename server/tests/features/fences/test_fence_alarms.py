@@ -26,6 +26,15 @@ def test_two_outside_fixes_raise_one_exit_alarm(owner, vehicle, clock):
     assert list_alarm_types(vehicle) == ["fenceOut"]
 
 
+def test_exit_alarm_is_pushed_to_the_owner(owner, vehicle, clock, outbox):
+    """Acceptance check 4."""
+    create_fence(owner, vehicle)
+
+    report_route(vehicle, clock, [OUT, OUT])
+
+    assert [(user_id, alarm["type"]) for user_id, alarm in outbox.pushes] == [(owner.user.id, "fenceOut")]
+
+
 def test_single_outside_fix_raises_no_alarm(owner, vehicle, clock):
     """Acceptance check 4."""
     create_fence(owner, vehicle)
