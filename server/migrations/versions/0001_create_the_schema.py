@@ -427,6 +427,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_address"), "invites", ["address"], unique=False)
     op.create_table(
+        "listen_leases",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("command_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_listen_leases_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_listen_leases")),
+    )
+    op.create_table(
         "pet_profiles",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("species", sa.Text(), nullable=False),
@@ -652,6 +662,7 @@ def downgrade() -> None:
     op.drop_table("school_guards")
     op.drop_table("phone_entries")
     op.drop_table("pet_profiles")
+    op.drop_table("listen_leases")
     op.drop_index(op.f("ix_invites_address"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
