@@ -1,0 +1,1 @@
+export { InviteCardScreen as default } from '@/features/sharing/InviteCardScreen';

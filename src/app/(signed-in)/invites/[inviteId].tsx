@@ -1,0 +1,1 @@
+export { ReceivedInviteScreen as default } from '@/features/sharing/ReceivedInviteScreen';

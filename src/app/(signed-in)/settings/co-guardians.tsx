@@ -1,0 +1,1 @@
+export { CoGuardiansScreen as default } from '@/features/sharing/CoGuardiansScreen';
