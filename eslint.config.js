@@ -12,7 +12,7 @@ const layerZones = LAYERS.flatMap((layer, index) =>
 );
 
 module.exports = defineConfig([
-  globalIgnores(['server', 'android', 'ios', '**/dist', '**/.expo', 'test-results', 'src/api/schema.d.ts']),
+  globalIgnores(['server', 'android', 'ios', '**/dist', '**/.expo', 'test-results', '**/schema.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -6,6 +6,19 @@ import { defineConfig } from '@playwright/test';
 import { APP_URL, TIME_ZONE, webServers } from './test/e2e/support/servers';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** Chromium otherwise renders hidden address bar popups for every test, at about a second of CPU time each. */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // The switch replaces Playwright's own, so these repeat the entries of its list that the tests need.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
@@ -44,6 +57,7 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',
         '--disable-background-networking',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
       ],
     },
   },

@@ -17,15 +17,17 @@ interface Props {
   /** Marks `subtitle` as something that needs attention. */
   isHighlighted?: boolean;
   href: Href;
+  /** A tab is below the device's screens, so the tile goes back to it instead of opening a second copy. */
+  opensTab?: boolean;
 }
 
 /** Half a row of a wrapping container. */
-export function FeatureTile({ icon, title, subtitle, isHighlighted, href }: Props): ReactNode {
+export function FeatureTile({ icon, title, subtitle, isHighlighted, href, opensTab }: Props): ReactNode {
   const cardStyle = useCardStyle();
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
-      onPress={() => router.navigate(href)}
+      onPress={() => (opensTab ? router.dismissTo(href) : router.navigate(href))}
       style={[cardStyle, styles.tile]}
     >
       <IconTile name={icon} size={36} />

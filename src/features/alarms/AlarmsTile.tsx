@@ -16,6 +16,7 @@ export function AlarmsTile({ device }: { device: Device }): ReactNode {
       title="Alarms"
       subtitle={unreadCount > 0 ? formatUnreadCount(unreadCount) : readSubtitle}
       isHighlighted={unreadCount > 0}
+      opensTab
       href={{ pathname: '/alarms', params: { deviceId: device.id } }}
     />
   );
