@@ -1,4 +1,4 @@
-"""The fuel relay and arming commands. An answer updates the device's state until the next heartbeat replaces it."""
+"""The fuel relay and arming commands. The gateway reports the state that an answer implies as telemetry."""
 
 from datetime import timedelta
 from typing import Any, ClassVar
@@ -41,11 +41,8 @@ class CutFuelHandler(CommandHandler):
 
     def handle_deferral(self, session: Session, device: Device, command: Command) -> None:
         # The relay is not cut yet. A relay bit from an earlier heartbeat must not confirm this command.
-        _set_fuel_cut(session, device, is_cut=False)
-
-    def handle_state_change(self, session: Session, device: Device, command: Command) -> None:
-        if command.state is CommandState.ACKED:
-            _set_fuel_cut(session, device, is_cut=True)
+        device.state.fuel_cut = False
+        publish_device_statuses(session, [device])
 
 
 @register_command
@@ -63,7 +60,6 @@ class RestoreFuelHandler(CommandHandler):
     def handle_state_change(self, session: Session, device: Device, command: Command) -> None:
         if command.state is CommandState.ACKED:
             withdraw_deferred_cuts(session, restore_command=command)
-            _set_fuel_cut(session, device, is_cut=False)
 
 
 class SetArmedHandler(CommandHandler):
@@ -73,11 +69,6 @@ class SetArmedHandler(CommandHandler):
 
     def build_instruction(self, session: Session, device: Device, command: Command) -> SetArmed:
         return SetArmed(self.is_armed)
-
-    def handle_state_change(self, session: Session, device: Device, command: Command) -> None:
-        if command.state is CommandState.ACKED:
-            device.state.armed = self.is_armed
-            publish_device_statuses(session, [device])
 
 
 @register_command
@@ -102,8 +93,3 @@ def _request_fix_periodically(session: Session, device: Device) -> None:
     latest_request = find_latest_command(session, device=device, kind=CommandKind.LOCATE)
     if latest_request is None or get_current_time() - latest_request.created_at >= FIX_REQUEST_INTERVAL:
         queue_command(session, device=device, kind=CommandKind.LOCATE)
-
-
-def _set_fuel_cut(session: Session, device: Device, *, is_cut: bool) -> None:
-    device.state.fuel_cut = is_cut
-    publish_device_statuses(session, [device])
