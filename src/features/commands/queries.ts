@@ -1,18 +1,17 @@
-import {
-  queryOptions,
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
 import type { Command, Schemas } from '@/api/types';
 import { useServerEvent } from '@/api/useServerEvent';
 
+import { CONTROL_KINDS } from './controls';
+
 export const commandKeys = {
   list: (deviceId: string) => ['commands', deviceId] as const,
+  controls: (deviceId: string) => ['commands', deviceId, 'controls'] as const,
+  summary: (deviceId: string) => ['commands', deviceId, 'summary'] as const,
+  pending: ['commands', 'pending'] as const,
 };
 
 export function isCommandPending({ state }: Command): boolean {
@@ -21,25 +20,60 @@ export function isCommandPending({ state }: Command): boolean {
 
 /** The newest command comes first. */
 export function useCommands(deviceId: string): UseQueryResult<Command[]> {
-  return useQuery(
-    queryOptions({
-      queryKey: commandKeys.list(deviceId),
-      queryFn: () => fetchJson<Command[]>(`/devices/${deviceId}/commands`),
-      ...SAVED_OFFLINE,
-    }),
+  return useQuery({
+    queryKey: commandKeys.list(deviceId),
+    queryFn: () => fetchJson<Command[]>(`/devices/${deviceId}/commands`),
+    ...SAVED_OFFLINE,
+  });
+}
+
+/** Like useCommands, but limited to CONTROL_KINDS, so that chat messages cannot displace them. */
+export function useControlCommands(deviceId: string): UseQueryResult<Command[]> {
+  const filter = CONTROL_KINDS.map((kind) => `kind=${kind}`).join('&');
+  return useQuery({
+    queryKey: commandKeys.controls(deviceId),
+    queryFn: () => fetchJson<Command[]>(`/devices/${deviceId}/commands?${filter}`),
+    ...SAVED_OFFLINE,
+  });
+}
+
+export function useCommandSummary(deviceId: string): UseQueryResult<Schemas['CommandSummaryRead']> {
+  return useQuery({
+    queryKey: commandKeys.summary(deviceId),
+    queryFn: () => fetchJson<Schemas['CommandSummaryRead']>(`/devices/${deviceId}/commands/summary`),
+    ...SAVED_OFFLINE,
+  });
+}
+
+export function useLatestCommand(deviceId: string, kind: Command['kind']): Command | undefined {
+  return useCommandSummary(deviceId).data?.latestCommands.find((command) => command.kind === kind);
+}
+
+/** The user's own pending commands on all devices, newest first. */
+export function usePendingCommands(): UseQueryResult<Command[]> {
+  return useQuery({ queryKey: commandKeys.pending, queryFn: () => fetchJson<Command[]>('/commands/pending') });
+}
+
+export async function invalidateCommands(deviceId: string): Promise<void> {
+  await Promise.all(
+    [commandKeys.list(deviceId), commandKeys.pending].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
   );
 }
 
 export function useSendCommand(deviceId: string): UseMutationResult<Command, Error, Schemas['CommandCreate']> {
   return useMutation({
     mutationFn: async (request) => (await api.post<Command>(`/devices/${deviceId}/commands`, request)).data,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: commandKeys.list(deviceId) }),
+    onSuccess: () => invalidateCommands(deviceId),
+  });
+}
+
+export function useCancelCommand({ id, deviceId }: Command): UseMutationResult<unknown, Error, void> {
+  return useMutation({
+    mutationFn: () => api.post(`/devices/${deviceId}/commands/${id}/cancel`),
+    onSettled: () => invalidateCommands(deviceId),
   });
 }
 
 export function useCommandEvents(): void {
-  useServerEvent(
-    'command',
-    (_, deviceId) => void queryClient.invalidateQueries({ queryKey: commandKeys.list(deviceId) }),
-  );
+  useServerEvent('command', (_, deviceId) => void invalidateCommands(deviceId));
 }

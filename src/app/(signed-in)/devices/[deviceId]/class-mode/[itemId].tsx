@@ -1,0 +1,1 @@
+export { ClassSlotFormScreen as default } from '@/features/class-mode/ClassSlotFormScreen';

@@ -1,0 +1,1 @@
+export { ClassModeScreen as default } from '@/features/class-mode/ClassModeScreen';

@@ -1,0 +1,1 @@
+export { PhoneEntryFormScreen as default } from '@/features/phone-entries/PhoneEntryFormScreen';

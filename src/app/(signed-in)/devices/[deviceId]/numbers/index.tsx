@@ -1,0 +1,1 @@
+export { PhoneEntriesScreen as default } from '@/features/phone-entries/PhoneEntriesScreen';
