@@ -36,7 +36,7 @@ test('holds a cut while the vehicle is fast, and cancels it', async ({ page, app
   await app.open(`/devices/${car.id}/commands`);
 
   await sendCommand(page, 'Cut fuel');
-  await expect(page.getByText('Waiting for the vehicle to slow to 20 km/h').last()).toBeVisible();
+  await expect(page.getByRole('status').getByText('Waiting for the vehicle to slow to 20 km/h')).toBeVisible();
   await page.getByRole('button', { name: 'Cancel Cut fuel' }).click();
 
   await expect(page.getByText('Not carried out')).toBeVisible();
@@ -49,7 +49,7 @@ test('shows a deferred cut as done only after the relay is cut', async ({ page, 
   await app.open(`/devices/${car.id}/commands`);
 
   await sendCommand(page, 'Cut fuel');
-  await expect(page.getByText(/^Not cut yet/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/^Not cut yet/)).toBeVisible();
   await car.simulator.update({ defersFuelCut: false });
 
   await expect(page.getByText('The tracker confirmed it')).toBeVisible();

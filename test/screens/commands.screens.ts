@@ -100,5 +100,7 @@ captureScreen('activity-sos', async ({ page, app, account }) => {
   await watch.simulator.perform({ kind: 'raiseAlarm', alarmType: 'sos' });
   await expect.poll(async () => (await account.api.get('/alarms/unread')).data.totalCount).toBe(1);
   await app.open('/');
+  await expect(page.getByRole('button', { name: "I've seen this" })).toBeVisible();
+  await page.goBack();
   await expect(page.getByText('SOS · Mila')).toBeVisible();
 });

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { createAlarm } from '@test/alarmFactories';
 import { mockCommands } from '@test/commandMocks';
 import { createCommand, createDevice } from '@test/factories';
 import { mockRoute } from '@test/mockApi';
@@ -12,11 +14,14 @@ function createLostCollar() {
 }
 
 test('an unread SOS comes before a pending command', async () => {
-  const latestSos = { id: 'alarm-1', deviceName: 'Mila', type: 'sos', ts: new Date().toISOString() };
+  const latestSos = createAlarm({ deviceName: 'Mila', type: 'sos' });
   mockRoute('get', '/alarms/unread', { totalCount: 1, countsByDevice: {}, latestSos });
   mockRoute('get', '/commands/pending', [createCommand(ARM_COMMAND)]);
-
+  mockRoute('get', `/alarms/${latestSos.id}`, latestSos);
   await renderApp('/');
+  await screen.findByRole('button', { name: "I've seen this" });
+
+  act(() => router.back());
 
   expect(await screen.findByText('SOS · Mila')).toBeOnTheScreen();
   expect(screen.queryByText('Arm · Family car')).toBeNull();
