@@ -45,7 +45,6 @@ class MonitoredDevice(NamedTuple):
     id: UUID
     checked_until: datetime | None
     latest_fix_at: datetime
-    is_speeding: bool
     is_vehicle: bool
     overspeed_kmh: int
     time_zone: str

@@ -15,8 +15,6 @@ class DeviceMonitor(Base):
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True)
     checked_until: Mapped[datetime | None]
     """The cursor: the time of the last fix that was checked."""
-    is_speeding: Mapped[bool] = mapped_column(default=False)
-    """Whether the last fix that was checked exceeded the device's speed limit."""
     place_name: Mapped[str | None]
     """The fence that the device is in, or the one that it last left."""
     place_entered_at: Mapped[datetime | None]

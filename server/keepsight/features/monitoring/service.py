@@ -28,9 +28,9 @@ HAS_UNCHECKED_FIXES = DeviceState.fix_at.is_not(None) & (
 
 UPDATE_MONITORS_STATEMENT = text("""
     UPDATE device_monitors
-    SET checked_until = result.checked_until, is_speeding = result.is_speeding
+    SET checked_until = result.checked_until
     FROM jsonb_to_recordset(CAST(:results AS jsonb))
-        AS result (device_id uuid, checked_until timestamptz, is_speeding boolean)
+        AS result (device_id uuid, checked_until timestamptz)
     WHERE device_monitors.device_id = result.device_id
 """)
 
@@ -69,7 +69,6 @@ def _lock_monitors(session: Session, device_ids: Collection[UUID]) -> list[Monit
             DeviceMonitor.device_id,
             DeviceMonitor.checked_until,
             DeviceState.fix_at,
-            DeviceMonitor.is_speeding,
             Device.type == DeviceType.VEHICLE,
             Device.overspeed_kmh,
             Device.time_zone,
@@ -90,11 +89,13 @@ def _check_fix_page(session: Session, devices: Sequence[MonitoredDevice]) -> lis
     findings = Findings()
     check_fences(session, pages, findings)
     check_school_guards(session, pages, findings)
+    for device, fixes in pages:
+        if device.is_vehicle:
+            check_overspeed(device, fixes, findings)
     results = [
         {
             "device_id": device.id,
             "checked_until": fixes[-1].ts if len(fixes) == FIX_PAGE_SIZE else device.latest_fix_at,
-            "is_speeding": device.is_vehicle and check_overspeed(device, fixes, findings),
         }
         for device, fixes in pages
     ]
