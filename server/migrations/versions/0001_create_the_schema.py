@@ -322,7 +322,6 @@ def upgrade() -> None:
         "device_monitors",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("checked_until", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("is_speeding", sa.Boolean(), nullable=False),
         sa.Column("place_name", sa.Text(), nullable=True),
         sa.Column("place_entered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("place_left_at", sa.DateTime(timezone=True), nullable=True),

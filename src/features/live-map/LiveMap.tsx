@@ -5,7 +5,6 @@ import { useUnits } from '@/api/profile';
 import type { Device, Position } from '@/api/types';
 import { IconButton } from '@/components/Button';
 import { MapScreen, useMapPadding } from '@/components/MapScreen';
-import { usePermission } from '@/components/permissions';
 import { showToast } from '@/components/toast';
 import { getDeviceMarkers, isPositionCurrent } from '@/features/devices/status';
 import { useFenceShapes } from '@/features/fences/useFenceShapes';
@@ -19,19 +18,20 @@ import { FreshnessPill } from './FreshnessPill';
 import { LivePanel } from './LivePanel';
 import { describePoint, PointCallout } from './PointCallout';
 import { useFollowCamera } from './useFollowCamera';
+import { useLocatePhone } from './useLocatePhone';
 import { useTrail } from './useTrail';
 
 const MAX_POINT_MARKER_COUNT = 120;
 
 export function LiveMap({ device, position }: { device: Device; position: Position }): ReactNode {
-  const { MapView, phoneLocation } = useServices();
+  const { MapView } = useServices();
   const { colors } = useTheme();
   const units = useUnits();
   const now = useNow(10_000);
   const padding = useMapPadding();
   const trail = useTrail(device);
   const { circles, polygons } = useFenceShapes(device);
-  const locationPermission = usePermission('location');
+  const locatePhone = useLocatePhone();
   const mapRef = useRef<MapController>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const [selectedPoint, setSelectedPoint] = useState<Position | null>(null);
@@ -39,8 +39,7 @@ export function LiveMap({ device, position }: { device: Device; position: Positi
   useFollowCamera(mapRef, isFollowing ? position : null);
 
   async function centerOnPhone(): Promise<void> {
-    const isGranted = await locationPermission.request();
-    const coordinate = isGranted ? await phoneLocation.getCoordinate().catch(() => null) : null;
+    const coordinate = await locatePhone();
     setPhoneCoordinate(coordinate);
     setIsFollowing(!coordinate);
     mapRef.current?.centerOn(coordinate ?? position);
