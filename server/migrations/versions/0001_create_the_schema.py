@@ -98,6 +98,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_hardware_units_gateway_id"), "hardware_units", ["gateway_id"], unique=False)
     op.create_index(op.f("ix_hardware_units_imei"), "hardware_units", ["imei"], unique=False)
     op.create_table(
+        "pet_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_owner_id", sa.Uuid(), nullable=False),
+        sa.Column("pet_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_owner_id"], ["users.id"], name=op.f("fk_pet_blocks_blocked_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_pet_blocks_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pet_blocks")),
+        sa.UniqueConstraint("owner_id", "blocked_owner_id", name=op.f("uq_pet_blocks_owner_id_blocked_owner_id")),
+    )
+    op.create_index(op.f("ix_pet_blocks_blocked_owner_id"), "pet_blocks", ["blocked_owner_id"], unique=False)
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("unit_id", sa.Text(), nullable=False),
@@ -415,6 +430,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fences_device_id"), "fences", ["device_id"], unique=False)
     op.create_table(
+        "friend_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_device_id", sa.Uuid(), nullable=False),
+        sa.Column("to_device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "accepted", "declined", name="friendstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "origin", sa.Enum("shake", "nearby", name="friendorigin", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_device_id"], ["devices.id"], name=op.f("fk_friend_links_from_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_device_id"], ["devices.id"], name=op.f("fk_friend_links_to_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friend_links")),
+        sa.UniqueConstraint("from_device_id", "to_device_id", name=op.f("uq_friend_links_from_device_id_to_device_id")),
+    )
+    op.create_index(op.f("ix_friend_links_to_device_id"), "friend_links", ["to_device_id"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -435,6 +474,30 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("device_id", name=op.f("pk_listen_leases")),
     )
+    op.create_table(
+        "pending_shakes",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("network_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_pending_shakes_device_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_pending_shakes")),
+    )
+    op.create_table(
+        "pet_cells",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("cell_id", sa.BigInteger(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=False),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("east", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_pet_cells_device_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("device_id", name=op.f("pk_pet_cells")),
+    )
+    op.create_index(op.f("ix_pet_cells_cell_id"), "pet_cells", ["cell_id"], unique=False)
     op.create_table(
         "pet_profiles",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -661,9 +724,14 @@ def downgrade() -> None:
     op.drop_table("school_guards")
     op.drop_table("phone_entries")
     op.drop_table("pet_profiles")
+    op.drop_index(op.f("ix_pet_cells_cell_id"), table_name="pet_cells")
+    op.drop_table("pet_cells")
+    op.drop_table("pending_shakes")
     op.drop_table("listen_leases")
     op.drop_index(op.f("ix_invites_address"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_friend_links_to_device_id"), table_name="friend_links")
+    op.drop_table("friend_links")
     op.drop_index(op.f("ix_fences_device_id"), table_name="fences")
     op.drop_table("fences")
     op.drop_table("device_states")
@@ -690,6 +758,8 @@ def downgrade() -> None:
     op.drop_table("access_requests")
     op.drop_index(op.f("ix_devices_owner_id"), table_name="devices")
     op.drop_table("devices")
+    op.drop_index(op.f("ix_pet_blocks_blocked_owner_id"), table_name="pet_blocks")
+    op.drop_table("pet_blocks")
     op.drop_index(op.f("ix_hardware_units_imei"), table_name="hardware_units")
     op.drop_index(op.f("ix_hardware_units_gateway_id"), table_name="hardware_units")
     op.drop_table("hardware_units")

@@ -72,7 +72,10 @@ def request_friendship(session: Session, *, device: Device, peer_id: UUID) -> Fr
     if link:
         session.delete(link)
     link = FriendLink(
-        from_device=device, to_device=session.get_one(Device, peer_id), state=FriendState.PENDING, origin=FriendOrigin.NEARBY
+        from_device=device,
+        to_device=session.get_one(Device, peer_id),
+        state=FriendState.PENDING,
+        origin=FriendOrigin.NEARBY,
     )
     session.add(link)
     session.flush()

@@ -25,9 +25,7 @@ def list_friends(share: CurrentShare, session: DatabaseSession) -> list[FriendLi
 
 
 @router.post("/friends", status_code=201)
-def create_friend_request(
-    device: OwnedPet, body: FriendLinkCreate, session: DatabaseSession
-) -> FriendLinkRead:
+def create_friend_request(device: OwnedPet, body: FriendLinkCreate, session: DatabaseSession) -> FriendLinkRead:
     link = pet_friends.request_friendship(session, device=device, peer_id=body.to_device_id)
     return links.build_link_read(session, device=device, link=link)
 
@@ -51,7 +49,9 @@ def list_nearby_pets(device: OwnedPet, session: DatabaseSession) -> list[NearbyP
     return nearby.list_nearby_pets(session, device=device)
 
 
-@router.get("/nearby-pets/{peer_id}/photos/{photo_id}", response_class=JpegResponse, dependencies=[Depends(get_member_pet)])
+@router.get(
+    "/nearby-pets/{peer_id}/photos/{photo_id}", response_class=JpegResponse, dependencies=[Depends(get_member_pet)]
+)
 def get_peer_photo(share: CurrentShare, peer_id: UUID, photo_id: UUID, session: DatabaseSession) -> JpegResponse:
     peer = pet_friends.load_visible_pet(session, share=share, peer_id=peer_id)
     return create_photo_response(device=peer, photo_id=photo_id)

@@ -34,7 +34,9 @@ def pair_watches(session: Session, *, first: Device, second: Device) -> None:
             for watch, is_full in is_list_full.items():
                 queue_command(session, device=watch, kind=CommandKind.REFUSE_FRIEND, params={"isOwnListFull": is_full})
             return
-        session.add(FriendLink(from_device=first, to_device=second, state=FriendState.ACCEPTED, origin=FriendOrigin.SHAKE))
+        session.add(
+            FriendLink(from_device=first, to_device=second, state=FriendState.ACCEPTED, origin=FriendOrigin.SHAKE)
+        )
     for watch, friend in ((first, second), (second, first)):
         _queue_list_change(session, CommandKind.ADD_FRIEND, watch=watch, friend=friend)
 
