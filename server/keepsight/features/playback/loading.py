@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
+from sqlalchemy.types import NullType
 
 from keepsight.features.playback.fixes import TrackFix
 from keepsight.features.positions.models import Position
@@ -19,7 +20,14 @@ def build_fix_filter(device_id: UUID, start: datetime, end: datetime) -> ColumnE
 
 def load_fixes(session: Session, *, device_id: UUID, start: datetime, end: datetime) -> list[TrackFix]:
     """Return the fixes of the period and of its CONTEXT_MARGIN, in no particular order."""
-    statement = select(
-        func.date_part("epoch", Position.ts), Position.lat, Position.lon, Position.speed_kmh, Position.accuracy_m
-    ).where(build_fix_filter(device_id, start, end))
-    return list(map(TrackFix._make, session.connection().execute(statement).all()))
+    columns = [
+        func.date_part("epoch", Position.ts),
+        Position.lat,
+        Position.lon,
+        Position.speed_kmh,
+        Position.accuracy_m,
+    ]
+    # One row of arrays is decoded faster than a row per fix. Without a type, SQLAlchemy does not copy each item.
+    arrays = [func.array_agg(column, type_=NullType()) for column in columns]
+    row = session.execute(select(*arrays).where(build_fix_filter(device_id, start, end))).one()
+    return list(map(TrackFix, *(array or [] for array in row)))

@@ -1,6 +1,7 @@
 """Replaces the drift of a stationary device with one position, and finds the stops."""
 
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 from keepsight.features.ingest.fix_quality import MIN_MOVING_SPEED_KMH
@@ -11,6 +12,11 @@ MIN_STOP_DURATION_S = 180
 CLUSTER_RADIUS_M = 50
 STOP_DRIFT_RADIUS_M = 100
 """Replaces CLUSTER_RADIUS_M for a fix that reports no movement, once its cluster has lasted long enough for a stop."""
+
+MAX_OUTLIER_DISTANCE_M = 250
+"""Indoors, reflected signals move a few fixes this far, sometimes with a low speed."""
+MAX_OUTLIER_SPEED_KMH = 10
+MAX_OUTLIER_COUNT = 4
 
 MAX_REPORT_GAP_S = 900
 """Longer than the longest report interval, so a longer gap means that the device was asleep or had no signal."""
@@ -27,7 +33,7 @@ class Visit(NamedTuple):
     departure_s: float
 
 
-def list_visits(fixes: Sequence[TrackFix]) -> Iterator[Visit]:
+def iterate_visits(fixes: Sequence[TrackFix]) -> Iterator[Visit]:
     """Yield each moving fix of the time-ordered `fixes`, and one visit for each cluster of stationary ones."""
     start = 0
     while start < len(fixes):
@@ -65,6 +71,11 @@ class _Centroid:
         self.lon += wrap_longitude(fix.lon - self.lon) * weight / self.weight
         self.accuracy_m = min(self.accuracy_m, fix.accuracy_m)
 
+    def is_near(self, fix: TrackFix, radius_m: float) -> bool:
+        """Return whether `fix` is within `radius_m`, or the two accuracy circles overlap."""
+        distance_m = compute_distance_m(self.lat, self.lon, fix.lat, fix.lon)
+        return distance_m <= radius_m or distance_m <= self.accuracy_m + fix.accuracy_m
+
 
 def _get_weight(fix: TrackFix) -> float:
     return 1 / (1 + fix.accuracy_m * fix.accuracy_m)
@@ -76,12 +87,26 @@ def _find_cluster_end(fixes: Sequence[TrackFix], start: int) -> int:
     stop_time_s = fixes[start].time_s + MIN_STOP_DURATION_S
     for index in range(start + 1, len(fixes)):
         fix = fixes[index]
-        is_drift = fix.speed_kmh < MIN_MOVING_SPEED_KMH and fixes[index - 1].time_s > stop_time_s
-        radius_m = max(STOP_DRIFT_RADIUS_M if is_drift else CLUSTER_RADIUS_M, centroid.accuracy_m + fix.accuracy_m)
-        if compute_distance_m(centroid.lat, centroid.lon, fix.lat, fix.lon) > radius_m:
+        drift_radius_m = STOP_DRIFT_RADIUS_M if fixes[index - 1].time_s > stop_time_s else CLUSTER_RADIUS_M
+        radius_m = drift_radius_m if fix.speed_kmh < MIN_MOVING_SPEED_KMH else CLUSTER_RADIUS_M
+        if not centroid.is_near(fix, radius_m) and not _has_outlier_run(fixes, index, centroid, drift_radius_m):
             return index
         centroid.add_fix(fix)
     return len(fixes)
+
+
+def _has_outlier_run(fixes: Sequence[TrackFix], start: int, centroid: _Centroid, radius_m: float) -> bool:
+    """Return whether the fixes from `start` stray briefly and then come to rest within `radius_m` again."""
+    if fixes[start].speed_kmh > MAX_OUTLIER_SPEED_KMH:
+        return False
+    for outlier, following in pairwise(fixes[start : start + MAX_OUTLIER_COUNT + 1]):
+        if outlier.time_s - fixes[start].time_s > MIN_STOP_DURATION_S:
+            return False
+        if not centroid.is_near(outlier, MAX_OUTLIER_DISTANCE_M):
+            return False
+        if following.speed_kmh < MIN_MOVING_SPEED_KMH and centroid.is_near(following, radius_m):
+            return True
+    return False
 
 
 def _split_cluster(cluster: Sequence[TrackFix]) -> Iterator[Visit]:

@@ -7,7 +7,7 @@ from operator import attrgetter
 from typing import NamedTuple
 
 from keepsight.features.playback.fixes import TrackFix, compute_step_distance_m, exclude_jumps, is_reachable
-from keepsight.features.playback.stops import estimate_departure_s, list_visits
+from keepsight.features.playback.stops import estimate_departure_s, iterate_visits
 from keepsight.geometry import wrap_longitude
 
 
@@ -53,14 +53,16 @@ class TrackSummary(NamedTuple):
 
 def build_track(fixes: Iterable[TrackFix]) -> Track:
     """Clean `fixes`, which can be in any order."""
-    visits = list(list_visits(exclude_jumps(sorted(fixes))))
+    visits = iterate_visits(exclude_jumps(sorted(fixes)))
     points: list[TrackPoint] = []
     distance_m = moving_s = 0.0
-    for index, visit in enumerate(visits, start=1):
+    next_visit = next(visits, None)
+    while visit := next_visit:
+        next_visit = next(visits, None)
         fix, departure_s = visit
         step_m = step_s = 0.0
-        if index < len(visits):
-            next_fix = visits[index].fix
+        if next_visit:
+            next_fix = next_visit.fix
             step_m = compute_step_distance_m(fix, next_fix)
             departure_s = estimate_departure_s(visit, next_fix, step_m)
             step_s = next_fix.time_s - departure_s

@@ -1,3 +1,5 @@
+import random
+
 import pytest
 
 from keepsight.features.playback.fixes import TrackFix
@@ -50,10 +52,25 @@ def test_drift_shorter_than_a_stop_adds_no_distance():
     assert summarize_fixes(fixes).distance_m == 0
 
 
-def test_outlier_of_80_m_does_not_split_a_stop():
-    fixes = [create_track_fix(minute * 60, 80 if minute == 10 else 0) for minute in range(21)]
+@pytest.mark.parametrize(("outlier_m", "speed_kmh"), [(80, 0), (200, 0), (80, 5)])
+def test_outlier_does_not_split_a_stop(outlier_m, speed_kmh):
+    fixes = [create_track_fix(minute * 60, 0) for minute in range(21)]
+    fixes[10] = create_track_fix(600, outlier_m, speed_kmh=speed_kmh)
 
     assert list_spans(fixes) == [("stop", 0, 1200)]
+
+
+def test_day_of_indoor_drift_adds_under_200_m():
+    generator = random.Random(1)
+    fixes = [create_track_fix(minute * 60, generator.gauss(0, 40)) for minute in range(1440)]
+
+    assert summarize_fixes(fixes).distance_m < 200
+
+
+def test_visit_200_m_away_is_not_drift():
+    fixes = [create_track_fix(index * 600, north_m) for index, north_m in enumerate([0, 0, 200, 200, 0, 0])]
+
+    assert summarize_fixes(fixes).distance_m == pytest.approx(400)
 
 
 def test_speed_reported_during_a_stop_is_not_the_top_speed():
