@@ -44,7 +44,7 @@ test('a simulated trip plays back, and the report has its distance', async ({ pa
 });
 
 test('a day of 8,640 fixes follows a drag on the scrubber', async ({ page, app, account }) => {
-  const car = await account.createDevice('vehicle');
+  const car = await account.createDevice('vehicle', { hasPosition: false });
   await account.insertHistory(car, { isContinuous: true });
   await app.open(`/devices/${car.id}/playback`);
   await page.getByRole('button', { name: 'Previous day' }).click();

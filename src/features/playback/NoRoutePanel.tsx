@@ -39,7 +39,7 @@ export function NoRoutePanel({ device, query, selection, today, onChange }: Prop
     <ScrollView contentContainerStyle={styles.content}>
       <QueryView query={query} skeleton={skeleton}>
         {(timeline) => (
-          <EmptyState icon="footsteps" title="No movement in this period" message={explainNoMovement(device, timeline)}>
+          <EmptyState icon="map" title="No movement in this period" message={explainNoMovement(device, timeline)}>
             <Button
               label={nextAction.label}
               variant="secondary"

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { queryClient } from '@/api/queryClient';
 import type { MapViewProps } from '@/services/map/types';
 import { createDevice, createUser } from '@test/factories';
 import { fakeMapController, FakeMapView } from '@test/fakes/FakeMapView';
@@ -116,6 +117,17 @@ test('seeks to a timeline row', async () => {
 
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '08:10:00' });
   expect(fakeMapController.moveMarker).toHaveBeenLastCalledWith('device', { lat: 50.06, lon: 10 }, 0);
+});
+
+test('keeps its position when a refresh extends the route', async () => {
+  await openPlayback(createTimeline([{ kind: 'trip', durationS: 600 }]));
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  mockRoute('get', TIMELINE_PATH, COMMUTE);
+
+  await act(() => queryClient.invalidateQueries());
+
+  await screen.findByText('Home to School');
+  expect(screen.getByText('07:00:30')).toBeOnTheScreen();
 });
 
 test('seeks to where a drag on the scrubber ends', async () => {

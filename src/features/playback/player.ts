@@ -53,6 +53,12 @@ export class Player {
     };
   }
 
+  /** Takes the rate of `previous`, and its position too if both routes start at the same time. */
+  continueFrom(previous: Player): void {
+    this.setRate(previous.store.getState().rate);
+    if (previous.route.points[0]?.timeS === this.route.points[0]?.timeS) this.seekToOffset(previous.offsetMs);
+  }
+
   play(): void {
     if (this.offsetMs >= this.route.durationMs) this.seekToOffset(0);
     this.store.setState({ isPlaying: true });

@@ -20,7 +20,6 @@ export function useTimeline(deviceId: string, period: Period): UseQueryResult<Ti
     queryKey: playbackKeys.timeline(deviceId, period),
     queryFn: () => fetchJson<Timeline>(`/devices/${deviceId}/timeline`, { from: period.from, to: period.to }),
     refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
     // A route that grew at every poll would shift under the scrubber, so only a period without one is polled.
     refetchInterval: ({ state }) =>
       state.data?.entries.some(({ kind }) => kind === 'trip') ? false : EMPTY_POLL_INTERVAL_MS,

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import type { Coordinate } from '@/lib/geo';
@@ -24,6 +24,14 @@ export function usePlayback(timeline: Timeline | undefined, mapRef: RefObject<Ma
   const player = useMemo(() => route && new Player(route), [route]);
   const progress = useSharedValue(0);
   const isForeground = useIsForeground();
+
+  // A return to the app refreshes the timeline, which must not rewind it.
+  const previousPlayerRef = useRef<Player>(null);
+  useEffect(() => {
+    if (!player) return;
+    if (previousPlayerRef.current) player.continueFrom(previousPlayerRef.current);
+    previousPlayerRef.current = player;
+  }, [player]);
 
   useEffect(() => {
     let previous: { pointCount: number; coordinate: Coordinate } | undefined;

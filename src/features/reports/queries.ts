@@ -11,6 +11,7 @@ import { sumStats, type PeriodStat, type Report } from './series';
 
 /** Each request makes the server analyze the current day, so reports poll less often than live data. */
 const POLL_INTERVAL_MS = 60_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 const reportKeys = {
   range: (deviceId: string, range: ReportRange) => ['reports', deviceId, range] as const,
@@ -36,7 +37,7 @@ export function useReport(device: Device, range: ReportRange, date: string): Use
       }
       return report;
     },
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => (state.status === 'success' ? POLL_INTERVAL_MS : RETRY_INTERVAL_MS),
     // A tab stays mounted. This stops its polling while it is hidden, and refreshes it on return.
     subscribed: useIsFocused(),
     ...(isCurrent && SAVED_OFFLINE),
