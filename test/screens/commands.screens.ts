@@ -97,10 +97,13 @@ captureScreen('activity-command', async ({ page, app, account }) => {
 
 captureScreen('activity-sos', async ({ page, app, account }) => {
   const watch = await account.createDevice('watch');
-  await watch.simulator.perform({ kind: 'raiseAlarm', alarmType: 'sos' });
-  await expect.poll(async () => (await account.api.get('/alarms/unread')).data.totalCount).toBe(1);
   await app.open('/');
-  await expect(page.getByRole('button', { name: "I've seen this" })).toBeVisible();
-  await page.goBack();
+  await expect(page.getByText('1 of 1 online')).toBeVisible();
+  await watch.simulator.perform({ kind: 'raiseAlarm', alarmType: 'sos' });
+  // Leaving the alert marks the SOS read, unless that request fails.
+  await app.failRequests('/alarms/mark-read');
+  await page.getByRole('button', { name: "I've seen this" }).click();
+  await expect(page.getByText('Something went wrong. Try again.')).toBeVisible();
+  await expect(page.getByText('Something went wrong. Try again.')).toBeHidden();
   await expect(page.getByText('SOS · Mila')).toBeVisible();
 });

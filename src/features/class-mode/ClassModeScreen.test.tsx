@@ -114,3 +114,11 @@ test('explains that a collar has no class mode', async () => {
 
   expect(await screen.findByText("This collar doesn't have this feature.")).toBeOnTheScreen();
 });
+
+test('says when the watch lacks its time zone', async () => {
+  mockCommands('watch-1', [createCommand({ kind: 'syncTimeZone', state: 'expired' })]);
+
+  await renderClassMode([MORNING]);
+
+  expect(await screen.findByText('Time zone · Not on the watch yet')).toBeOnTheScreen();
+});

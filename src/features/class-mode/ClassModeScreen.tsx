@@ -59,7 +59,7 @@ function Schedule({ device, slots }: { device: Device; slots: ClassSlot[] }): Re
     <>
       <Card>
         <View style={styles.state}>
-          <IconTile name="school" color={state.kind === 'active' ? 'accent' : 'textMuted'} />
+          <IconTile name="book" color={state.kind === 'active' ? 'accent' : 'textMuted'} />
           <View style={styles.stateTexts}>
             <Text variant="subheading">{title}</Text>
             <Text variant="caption" color="textMuted">
@@ -100,6 +100,7 @@ function AddButton({ device, slotCount }: { device: Device; slotCount: number })
 export function ClassModeScreen(): ReactNode {
   const device = useCurrentDevice();
   const query = useClassSlots(device.id);
+  const isTimeZoneOutOfSync = useIsOutOfSync(device.id, 'syncTimeZone');
   const isOwner = device.role === 'owner';
   if (!device.capabilities.includes('classMode')) return <UnsupportedScreen title={TITLE} device={device} />;
   return (
@@ -112,11 +113,12 @@ export function ClassModeScreen(): ReactNode {
         {(slots) => (
           <>
             <SyncBanner device={device} kind="classMode" />
+            {isTimeZoneOutOfSync && <SyncBanner device={device} kind="syncTimeZone" subject="Time zone" />}
             {slots.length > 0 ? (
               <Schedule device={device} slots={slots} />
             ) : (
               <EmptyState
-                icon="school"
+                icon="book"
                 title="No class times yet"
                 message={`During class, the watch only shows the time.${isOwner ? '' : ' The owner can set this up.'}`}
               />

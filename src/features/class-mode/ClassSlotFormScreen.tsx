@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { getErrorText } from '@/api/errors';
 import type { Device } from '@/api/types';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { RowGroup, SectionTitle } from '@/components/Card';
 import { useConfirm, useDiscardGuard } from '@/components/confirmation';
 import { DateTimeRow } from '@/components/DateTimeRow';
@@ -67,6 +67,17 @@ function ClassSlotForm({ device, slot, otherSlots }: Props): ReactNode {
     <Screen
       title={slot ? 'Edit class time' : 'New class time'}
       subtitle={device.name}
+      action={
+        slot && (
+          <IconButton
+            icon="trash"
+            color="danger"
+            label="Delete class time"
+            isDisabled={isDisabled}
+            onPress={() => void confirmDeletion(slot)}
+          />
+        )
+      }
       footer={<Button label="Save" onPress={submitForm} isLoading={saveSlot.isPending} isDisabled={isDisabled} />}
     >
       {saveSlot.error && <Banner tone="danger" title="Not saved" message={getErrorText(saveSlot.error, ERROR_TEXTS)} />}
@@ -78,16 +89,6 @@ function ClassSlotForm({ device, slot, otherSlots }: Props): ReactNode {
       <SectionTitle>Days</SectionTitle>
       <WeekdayPicker days={days} onChange={(value) => setField('days', value)} />
       {errors.days?.message && <FieldError text={errors.days.message} />}
-      {slot && (
-        <Button
-          label="Delete class time"
-          variant="danger"
-          icon="trash"
-          isLoading={deleteSlot.isPending}
-          isDisabled={isDisabled}
-          onPress={() => void confirmDeletion(slot)}
-        />
-      )}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/stores/connectivity';
 
 import { isCommandPending, useLatestCommand, useSendCommand } from './queries';
 
-type SyncKind = 'syncNumbers' | 'classMode';
+type SyncKind = 'syncNumbers' | 'classMode' | 'syncTimeZone';
 
 function describeSync(command: Command, device: Device, now: number): BannerProps & { canResend?: boolean } {
   const { noun } = DEVICE_TYPES[device.type];
@@ -42,18 +42,31 @@ export function useIsOutOfSync(deviceId: string, kind: SyncKind): boolean {
   return command !== undefined && command.state !== 'acked';
 }
 
+interface Props {
+  device: Device;
+  kind: SyncKind;
+  /** Names the setting when it is not the screen's own. */
+  subject?: string;
+}
+
 /** Says whether `device` has the current value of the desired-state `kind`. */
-export function SyncBanner({ device, kind }: { device: Device; kind: SyncKind }): ReactNode {
+export function SyncBanner({ device, kind, subject }: Props): ReactNode {
   const isOnline = useIsOnline();
   const now = useNow(60_000);
   const command = useLatestCommand(device.id, kind);
   const sendCommand = useSendCommand(device.id);
   if (!command) return null;
-  const { canResend, ...bannerProps } = describeSync(command, device, now);
+  const { canResend, title, ...bannerProps } = describeSync(command, device, now);
   const action = {
     label: 'Send again',
     isDisabled: !isOnline || sendCommand.isPending,
     onPress: () => sendCommand.mutate({ kind }, { onError: (error) => showErrorToast(error) }),
   };
-  return <Banner {...bannerProps} action={canResend && device.role === 'owner' ? action : undefined} />;
+  return (
+    <Banner
+      {...bannerProps}
+      title={subject ? `${subject} · ${title}` : title}
+      action={canResend && device.role === 'owner' ? action : undefined}
+    />
+  );
 }

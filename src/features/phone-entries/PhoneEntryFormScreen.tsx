@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { getErrorText, hasErrorCode } from '@/api/errors';
 import type { Device } from '@/api/types';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { useConfirm, useDiscardGuard } from '@/components/confirmation';
 import { Screen } from '@/components/Screen';
 import { FormField } from '@/components/TextField';
@@ -63,6 +63,17 @@ function PhoneEntryForm({ device, entry }: { device: Device; entry: PhoneEntry |
     <Screen
       title={`${entry ? 'Edit' : 'New'} ${noun}`}
       subtitle={device.name}
+      action={
+        entry && (
+          <IconButton
+            icon="trash"
+            color="danger"
+            label={`Delete ${noun}`}
+            isDisabled={isDisabled}
+            onPress={() => void confirmDeletion(entry)}
+          />
+        )
+      }
       footer={<Button label="Save" onPress={submitForm} isLoading={saveEntry.isPending} isDisabled={isDisabled} />}
     >
       {saveEntry.error && !hasErrorCode(saveEntry.error, 'phone_entry_duplicate') && (
@@ -86,16 +97,6 @@ function PhoneEntryForm({ device, entry }: { device: Device; entry: PhoneEntry |
         autoComplete="tel"
         onSubmitEditing={submitForm}
       />
-      {entry && (
-        <Button
-          label={`Delete ${noun}`}
-          variant="danger"
-          icon="trash"
-          isLoading={deleteEntry.isPending}
-          isDisabled={isDisabled}
-          onPress={() => void confirmDeletion(entry)}
-        />
-      )}
     </Screen>
   );
 }
