@@ -13,6 +13,8 @@ from keepsight.integrations import create_production_integrations
 from keepsight.jobs.timers import run_scheduler
 from keepsight.jobs.worker import run_worker
 from keepsight.logs import configure_logging
+from keepsight.metrics import start_metrics_server
+from keepsight.process_limits import configure_process_limits
 from keepsight.schema_upgrade import upgrade_schema
 from keepsight.startup import initialize_process
 
@@ -36,6 +38,9 @@ def main() -> None:
         sys.exit(f"Invalid environment variables. {problems}")
     configure_logging()
     initialize_process(create_production_integrations(settings))
+    if process != "migrate":
+        configure_process_limits()
+        start_metrics_server(process)
     PROCESSES[process]()
 
 

@@ -25,6 +25,11 @@ class Settings(BaseSettings):
     api_port: int = 8000
     gt06_port: int = 5023
     watch_port: int = 5093
+    gateway_reuse_port: bool = False
+    worker_concurrency: int | None = Field(default=None, ge=1)
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int = 9400
+    metrics_port_count: int = Field(default=16, ge=1)
     public_gateway_host: str | None = None
     correction_enabled: bool = True
 

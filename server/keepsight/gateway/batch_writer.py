@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from keepsight.features.ingest.service import ingest_telemetry
 from keepsight.features.ingest.telemetry import ReceivedTelemetry
 from keepsight.features.units.service import UnitConnection, record_connections, record_disconnections
 from keepsight.gateway.transactions import run_transaction
+from keepsight.metrics import DROPPED_FIXES
 
 MAX_PENDING_REPORT_COUNT = 20_000
 FLUSH_INTERVAL_S = 0.02
@@ -33,9 +35,11 @@ class BatchWriter:
         self._send_frame = send_frame
         self._batch_taken = asyncio.Event()
         self._is_stopping = False
+        # Voice transcoding and lock waits can occupy every thread of the default executor.
+        self._executor = ThreadPoolExecutor(max_workers=1)
 
     async def wait_for_capacity(self) -> None:
-        """A connection awaits this before each read, so a full batch stops the socket reads."""
+        """A connection awaits this before it decodes, so a full batch stops the socket reads."""
         while len(self.pending.reports) >= MAX_PENDING_REPORT_COUNT:
             self._batch_taken.clear()
             await self._batch_taken.wait()
@@ -54,10 +58,13 @@ class BatchWriter:
 
     async def _write_batch(self, batch: Batch) -> None:
         try:
-            await run_transaction(lambda session: self._store_batch(session, batch))
+            await run_transaction(lambda session: self._store_batch(session, batch), executor=self._executor)
         except Exception:
             logger.exception("batch_failed", report_count=len(batch.reports))
-            for part in split_batch(batch):
+            parts = split_batch(batch)
+            if not parts and any(report.telemetry.fix for report in batch.reports):
+                DROPPED_FIXES.labels(reason="storage_error").inc()
+            for part in parts:
                 await self._write_batch(part)
             return
         for report in batch.reports:

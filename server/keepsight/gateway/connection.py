@@ -26,6 +26,8 @@ from keepsight.pubsub import publish_message
 
 FIRST_FRAME_TIMEOUT_S = 30
 READ_SIZE_BYTES = 4096
+MAX_BYTES_PER_S = 512 * 1024
+MAX_MESSAGES_PER_S = 500
 MAX_UNSENT_BYTES = 256 * 1024
 COMMAND_REPLY_TIMEOUT_S = 8
 """How long an unanswered command delays the next one. A later reply is still matched."""
@@ -58,10 +60,13 @@ class Connection:
         loop = asyncio.get_running_loop()
         while data := await reader.read(READ_SIZE_BYTES):
             received_at = get_current_time()
+            await self._batch_writer.wait_for_capacity()
             if messages := self._protocol_session.receive_data(data, received_at):
                 self.deadline_s = loop.time() + self._protocol_session.idle_timeout_s
                 await self._handle_messages(messages, received_at)
-            await self._batch_writer.wait_for_capacity()
+            if len(data) == READ_SIZE_BYTES:
+                # A read of buffered data does not yield, so an endless sender would starve the other connections.
+                await asyncio.sleep(max(len(data) / MAX_BYTES_PER_S, len(messages) / MAX_MESSAGES_PER_S))
 
     def send_frame(self, frame: bytes) -> None:
         if self._writer.is_closing():
@@ -78,7 +83,7 @@ class Connection:
         """Send the unit's queued commands, one at a time."""
         self._is_delivery_requested = True
         if self.unit and (self._delivery_task is None or self._delivery_task.done()):
-            self._delivery_task = asyncio.create_task(self._deliver_commands(self.unit))
+            self._delivery_task = asyncio.create_task(self._run_delivery(self.unit))
 
     async def _handle_messages(self, messages: list[Message], received_at: datetime) -> None:
         for message in messages:
@@ -116,6 +121,13 @@ class Connection:
             is_successful = False
         if ack := request.success_ack if is_successful else request.failure_ack:
             self.send_frame(ack)
+
+    async def _run_delivery(self, unit: UnitConnection) -> None:
+        try:
+            await self._deliver_commands(unit)
+        except Exception:
+            # The sweep requests another delivery while a command is queued.
+            logger.exception("command_delivery_failed", protocol=unit.protocol)
 
     async def _deliver_commands(self, unit: UnitConnection) -> None:
         while self._is_delivery_requested and not self._writer.is_closing():

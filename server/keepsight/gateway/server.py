@@ -3,11 +3,13 @@
 import asyncio
 import signal
 import uuid
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from functools import partial
 
 import structlog
+import uvloop
 from sqlalchemy import delete
 
 from keepsight.config import get_settings
@@ -36,20 +38,32 @@ class GatewayServer:
         self._batch_writer = BatchWriter(self._id, send_frame=self._send_frame)
         self._connection_tasks: dict[Connection, asyncio.Task[None]] = {}
         self._connections_by_unit_id: dict[str, Connection] = {}
+        # A heartbeat that waits behind other transactions would get every unit of this gateway marked offline.
+        self._heartbeat_executor = ThreadPoolExecutor(max_workers=1)
 
     @asynccontextmanager
-    async def serve(self, host: str, ports: Mapping[WireProtocol, int]) -> AsyncIterator[dict[WireProtocol, int]]:
+    async def serve(
+        self, host: str, ports: Mapping[WireProtocol, int], *, reuse_port: bool = False
+    ) -> AsyncIterator[dict[WireProtocol, int]]:
         """Listen on `ports` and yield the bound ports. On exit, store the pending batch."""
         await self._record_heartbeat()
         listeners = {
             protocol: await asyncio.start_server(
-                partial(self._accept_connection, protocol), host, port, backlog=LISTEN_BACKLOG, limit=READ_SIZE_BYTES
+                partial(self._accept_connection, protocol),
+                host,
+                port,
+                backlog=LISTEN_BACKLOG,
+                limit=READ_SIZE_BYTES,
+                reuse_port=reuse_port,
             )
             for protocol, port in ports.items()
         }
         async with asyncio.TaskGroup() as task_group:
             task_group.create_task(self._batch_writer.write_batches())
-            loops = [task_group.create_task(loop) for loop in (self._forward_notifications(), self._run_sweeps())]
+            sweeps = (self._close_idle_connections, self._record_heartbeat, self._request_queued_deliveries)
+            loops = [
+                task_group.create_task(loop) for loop in (self._forward_notifications(), *map(_repeat_sweep, sweeps))
+            ]
             yield {protocol: listener.sockets[0].getsockname()[1] for protocol, listener in listeners.items()}
             for task in loops:
                 await _cancel_task(task)
@@ -105,23 +119,33 @@ class GatewayServer:
         async for unit_id in receive_messages(COMMAND_CHANNEL):
             self._request_delivery(unit_id.decode())
 
-    async def _run_sweeps(self) -> None:
-        """Close idle connections, and deliver the commands that were held, queued offline or not notified."""
-        while True:
-            await asyncio.sleep(SWEEP_INTERVAL_S)
-            now_s = asyncio.get_running_loop().time()
-            for connection in self._connection_tasks:
-                if connection.deadline_s < now_s:
-                    connection.close()
-            await self._record_heartbeat()
-            for unit_id in await run_transaction(partial(list_units_with_queued_commands, gateway_id=self._id)):
-                self._request_delivery(unit_id)
+    async def _close_idle_connections(self) -> None:
+        now_s = asyncio.get_running_loop().time()
+        for connection in self._connection_tasks:
+            if connection.deadline_s < now_s:
+                connection.close()
+
+    async def _request_queued_deliveries(self) -> None:
+        """Deliver the commands that were held, queued offline or not notified."""
+        for unit_id in await run_transaction(partial(list_units_with_queued_commands, gateway_id=self._id)):
+            self._request_delivery(unit_id)
 
     async def _record_heartbeat(self) -> None:
-        if not await run_transaction(partial(record_gateway_heartbeat, gateway_id=self._id)):
+        record_heartbeat = partial(record_gateway_heartbeat, gateway_id=self._id)
+        if not await run_transaction(record_heartbeat, executor=self._heartbeat_executor):
             # The scheduler deleted this gateway during a database outage, which marked its units offline.
             units = [connection.unit for connection in self._connections_by_unit_id.values() if connection.unit]
             self._batch_writer.pending.connections.extend(units)
+
+
+async def _repeat_sweep(sweep: Callable[[], Awaitable[None]]) -> None:
+    """Each sweep has its own task, so one that waits for the database or fails does not stop the others."""
+    while True:
+        await asyncio.sleep(SWEEP_INTERVAL_S)
+        try:
+            await sweep()
+        except Exception:
+            logger.exception("sweep_failed", sweep=sweep.__name__)
 
 
 async def _cancel_task(task: asyncio.Task[None]) -> None:
@@ -136,10 +160,10 @@ async def serve_until_signal() -> None:
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
     ports = {WireProtocol.GT06: settings.gt06_port, WireProtocol.WATCH: settings.watch_port}
-    async with GatewayServer().serve(settings.bind_host, ports):
+    async with GatewayServer().serve(settings.bind_host, ports, reuse_port=settings.gateway_reuse_port):
         logger.info("gateway_started", gt06_port=settings.gt06_port, watch_port=settings.watch_port)
         await stop_requested.wait()
 
 
 def run_gateway() -> None:
-    asyncio.run(serve_until_signal())
+    uvloop.run(serve_until_signal())

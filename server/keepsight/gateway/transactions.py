@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Callable
+from concurrent.futures import Executor
 from typing import TypeVar
 
 import psycopg
@@ -17,7 +18,7 @@ ResultT = TypeVar("ResultT")
 logger = structlog.get_logger(__name__)
 
 
-async def run_transaction(operation: Callable[[Session], ResultT]) -> ResultT:
+async def run_transaction(operation: Callable[[Session], ResultT], *, executor: Executor | None = None) -> ResultT:
     """Run `operation` in a thread. Repeat it until the database is reachable and no deadlock aborts it."""
 
     def run_operation() -> ResultT:
@@ -26,7 +27,7 @@ async def run_transaction(operation: Callable[[Session], ResultT]) -> ResultT:
 
     while True:
         try:
-            return await asyncio.to_thread(run_operation)
+            return await asyncio.get_running_loop().run_in_executor(executor, run_operation)
         except (OperationalError, psycopg.OperationalError, PoolTimeoutError) as error:
             logger.warning("transaction_retry", error_type=type(error).__name__)
             await asyncio.sleep(RETRY_DELAY_S)

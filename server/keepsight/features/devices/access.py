@@ -1,11 +1,12 @@
 """Who may see and change a device."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from keepsight.database import equals_any
 from keepsight.errors import ForbiddenError, NotFoundError
 from keepsight.features.devices.models import Device, DeviceShare, Role
 from keepsight.features.users.models import User
@@ -32,6 +33,14 @@ def list_members(session: Session, *, device_id: UUID) -> Sequence[User]:
         .where(DeviceShare.device_id == device_id)
         .order_by(DeviceShare.role != Role.OWNER, DeviceShare.created_at)
     ).all()
+
+
+def reload_devices(session: Session, device_ids: Collection[UUID]) -> dict[UUID, Device]:
+    """Return the devices as stored, also those that `session` loaded before a bulk update."""
+    if not device_ids:
+        return {}
+    query = select(Device).where(equals_any(Device.id, device_ids)).execution_options(populate_existing=True)
+    return {device.id: device for device in session.scalars(query)}
 
 
 def lock_device(session: Session, device: Device) -> None:

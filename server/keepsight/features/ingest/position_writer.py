@@ -8,6 +8,7 @@ from uuid import UUID
 import psycopg
 from sqlalchemy.orm import Session
 
+from keepsight.database import run_after_commit
 from keepsight.features.positions.models import MovementStatus, PositionSource
 from keepsight.metrics import DROPPED_FIXES, STORED_FIXES
 
@@ -40,5 +41,6 @@ def write_positions(session: Session, rows: Sequence[PositionRow]) -> None:
             for row in rows:
                 copy.write_row(row)
         cursor.execute("INSERT INTO positions SELECT * FROM staged_positions ON CONFLICT DO NOTHING")
-        STORED_FIXES.inc(cursor.rowcount)
-        DROPPED_FIXES.labels(reason="duplicate").inc(len(rows) - cursor.rowcount)
+        stored_count = cursor.rowcount
+    run_after_commit(session, lambda: STORED_FIXES.inc(stored_count))
+    run_after_commit(session, lambda: DROPPED_FIXES.labels(reason="duplicate").inc(len(rows) - stored_count))

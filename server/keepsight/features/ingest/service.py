@@ -6,14 +6,13 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, contains_eager
+from sqlalchemy.orm import Session
 
-from keepsight.database import equals_any
 from keepsight.features.alarms.raising import AlarmLocation, is_repeated_alarm, raise_alarm
-from keepsight.features.devices.models import Device, DeviceState
-from keepsight.features.devices.status import build_last_position, publish_device_statuses
+from keepsight.features.devices.access import reload_devices
+from keepsight.features.devices.status import publish_device_statuses
 from keepsight.features.events.service import Event, publish_device_events
 from keepsight.features.ingest.fix_quality import (
     AcceptedFix,
@@ -23,8 +22,10 @@ from keepsight.features.ingest.fix_quality import (
     is_latest_fix,
 )
 from keepsight.features.ingest.position_writer import PositionRow, write_positions
+from keepsight.features.ingest.states import ReportingDevice, lock_device_states, write_device_states
 from keepsight.features.ingest.telemetry import ReceivedTelemetry, Telemetry
-from keepsight.features.positions.models import BatteryReading, MovementStatus
+from keepsight.features.positions.models import BatteryReading
+from keepsight.features.positions.schemas import PositionRead, get_position_id
 from keepsight.features.units.models import HardwareUnit
 from keepsight.jobs.queue import enqueue_job
 from keepsight.metrics import DROPPED_FIXES
@@ -37,14 +38,13 @@ STATUS_FIELDS = ("battery", "signal", "gps_fixed", "ignition_on", "armed", "fuel
 class BatchChanges:
     position_rows: list[PositionRow] = field(default_factory=list)
     battery_readings: dict[tuple[UUID, datetime], int] = field(default_factory=dict)
-    latest_fixes: dict[Device, tuple[AcceptedFix, MovementStatus]] = field(default_factory=dict)
-    """Copied to the device states once per batch, because each assignment to a mapped attribute is slow."""
-    status_changed_devices: set[Device] = field(default_factory=set)
+    latest_positions: dict[ReportingDevice, PositionRow] = field(default_factory=dict)
+    status_changed_device_ids: set[UUID] = field(default_factory=set)
 
 
 def ingest_telemetry(session: Session, reports: Sequence[ReceivedTelemetry]) -> None:
-    """Apply `reports` in their order of arrival."""
-    devices = _lock_device_states(session, unit_ids={report.unit_id for report in reports})
+    """Apply `reports` in their order of arrival. Mapped objects that `session` already holds can become stale."""
+    devices = lock_device_states(session, unit_ids={report.unit_id for report in reports})
     changes = BatchChanges()
     for unit_id, received_at, telemetry in reports:
         _update_unit(session, unit_id, telemetry)
@@ -55,27 +55,13 @@ def ingest_telemetry(session: Session, reports: Sequence[ReceivedTelemetry]) -> 
         elif telemetry.fix:
             DROPPED_FIXES.labels(reason="unbound").inc()
 
-    for device in changes.latest_fixes:
-        _store_latest_fix(changes, device)
+    write_device_states(session, [device.state for device in devices.values()])
     write_positions(session, changes.position_rows)
     _write_battery_readings(session, changes.battery_readings)
-    publish_device_statuses(session, changes.status_changed_devices)
-    _publish_positions(session, changes.latest_fixes)
-    if changes.latest_fixes:
-        enqueue_job(session, CHECK_FIXES_JOB, [str(device.id) for device in changes.latest_fixes])
-
-
-def _lock_device_states(session: Session, *, unit_ids: set[str]) -> dict[str, Device]:
-    devices = session.scalars(
-        select(Device)
-        .join(Device.state)
-        .options(contains_eager(Device.state))
-        .where(equals_any(Device.unit_id, unit_ids))
-        .order_by(Device.id)
-        .with_for_update(of=DeviceState)
-        .execution_options(populate_existing=True)
-    )
-    return {device.unit_id: device for device in devices}
+    publish_device_statuses(session, reload_devices(session, changes.status_changed_device_ids).values())
+    _publish_positions(session, changes.latest_positions.values())
+    if changes.latest_positions:
+        enqueue_job(session, CHECK_FIXES_JOB, [str(row.device_id) for row in changes.latest_positions.values()])
 
 
 def _update_unit(session: Session, unit_id: str, telemetry: Telemetry) -> None:
@@ -89,7 +75,7 @@ def _update_unit(session: Session, unit_id: str, telemetry: Telemetry) -> None:
 
 
 def _apply_telemetry(
-    session: Session, changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry
+    session: Session, changes: BatchChanges, device: ReportingDevice, received_at: datetime, telemetry: Telemetry
 ) -> None:
     accepted = accept_fix(telemetry.fix, received_at=received_at) if telemetry.fix else None
     if telemetry.fix and not has_usable_coordinates(telemetry.fix):
@@ -97,14 +83,21 @@ def _apply_telemetry(
     _apply_status(changes, device, received_at, telemetry)
     if accepted:
         _apply_fix(changes, device, accepted)
-    if telemetry.alarm_types and device in changes.latest_fixes:
-        # An alarm without a fix takes the last known position from the state.
-        _store_latest_fix(changes, device)
+    if telemetry.alarm_types:
+        _raise_alarms(session, device, received_at, telemetry, accepted)
+
+
+def _raise_alarms(
+    session: Session, device: ReportingDevice, received_at: datetime, telemetry: Telemetry, accepted: AcceptedFix | None
+) -> None:
+    # An alarm reads the stored state, such as the last known position.
+    write_device_states(session, [device.state])
+    (mapped_device,) = reload_devices(session, [device.state.device_id]).values()
     for alarm_type in telemetry.alarm_types:
-        if not is_repeated_alarm(session, device=device, alarm_type=alarm_type):
+        if not is_repeated_alarm(session, device=mapped_device, alarm_type=alarm_type):
             raise_alarm(
                 session,
-                device=device,
+                device=mapped_device,
                 alarm_type=alarm_type,
                 ts=received_at,
                 location=AlarmLocation(accepted.fix.lat, accepted.fix.lon, accepted.ts) if accepted else None,
@@ -112,64 +105,52 @@ def _apply_telemetry(
             )
 
 
-def _apply_status(changes: BatchChanges, device: Device, received_at: datetime, telemetry: Telemetry) -> None:
+def _apply_status(changes: BatchChanges, device: ReportingDevice, received_at: datetime, telemetry: Telemetry) -> None:
     state = device.state
     if received_at > state.last_seen_at:
         state.last_seen_at = received_at
     if telemetry.ignition_on is not None:
         state.ignition_reported_at = received_at
     if telemetry.battery is not None and telemetry.battery != state.battery:
-        changes.battery_readings[device.id, received_at] = telemetry.battery
+        changes.battery_readings[state.device_id, received_at] = telemetry.battery
         _mark_stats_stale(device, received_at)
     for name in STATUS_FIELDS:
         value = getattr(telemetry, name)
         if value is not None and value != getattr(state, name):
             setattr(state, name, value)
-            changes.status_changed_devices.add(device)
+            changes.status_changed_device_ids.add(state.device_id)
 
 
-def _apply_fix(changes: BatchChanges, device: Device, accepted: AcceptedFix) -> None:
+def _apply_fix(changes: BatchChanges, device: ReportingDevice, accepted: AcceptedFix) -> None:
     state, fix = device.state, accepted.fix
-    latest_ts: datetime | None
-    if device in changes.latest_fixes:
-        previous, _ = changes.latest_fixes[device]
-        latest_ts, is_latest_time_estimated = previous.ts, previous.is_time_estimated
-    else:
-        latest_ts, is_latest_time_estimated = state.fix_at, state.is_fix_time_estimated
-    is_latest = is_latest_fix(accepted, latest_ts=latest_ts, is_latest_time_estimated=is_latest_time_estimated)
+    is_latest = is_latest_fix(accepted, latest_ts=state.fix_at, is_latest_time_estimated=state.is_fix_time_estimated)
     ignition_on = state.ignition_on if fix.ignition_on is None else fix.ignition_on
     status = get_movement_status(speed_kmh=fix.speed_kmh, ignition_on=ignition_on, device_type=device.type)
-    changes.position_rows.append(
-        PositionRow(
-            device_id=device.id,
-            ts=accepted.ts,
-            lat=fix.lat,
-            lon=fix.lon,
-            speed_kmh=fix.speed_kmh,
-            heading=fix.heading,
-            accuracy_m=fix.accuracy_m,
-            source=fix.source,
-            status=status,
-            is_late=not is_latest,
-        )
+    row = PositionRow(
+        device_id=state.device_id,
+        ts=accepted.ts,
+        lat=fix.lat,
+        lon=fix.lon,
+        speed_kmh=fix.speed_kmh,
+        heading=fix.heading,
+        accuracy_m=fix.accuracy_m,
+        source=fix.source,
+        status=status,
+        is_late=not is_latest,
     )
+    changes.position_rows.append(row)
     _mark_stats_stale(device, accepted.ts)
     if is_latest:
-        changes.latest_fixes[device] = accepted, status
+        changes.latest_positions[device] = row
+        state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
+        state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
+        state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
 
 
-def _store_latest_fix(changes: BatchChanges, device: Device) -> None:
-    accepted, status = changes.latest_fixes[device]
-    state, fix = device.state, accepted.fix
-    state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
-    state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
-    state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
-
-
-def _mark_stats_stale(device: Device, ts: datetime) -> None:
+def _mark_stats_stale(device: ReportingDevice, ts: datetime) -> None:
     local_date = ts.astimezone(ZoneInfo(device.time_zone)).date()
     if local_date not in device.state.stale_stat_dates:
-        device.state.stale_stat_dates = [*device.state.stale_stat_dates, local_date]
+        device.state.stale_stat_dates.append(local_date)
 
 
 def _write_battery_readings(session: Session, readings: dict[tuple[UUID, datetime], int]) -> None:
@@ -178,8 +159,10 @@ def _write_battery_readings(session: Session, readings: dict[tuple[UUID, datetim
         session.execute(insert(BatteryReading).on_conflict_do_nothing(), rows)
 
 
-def _publish_positions(session: Session, devices: Iterable[Device]) -> None:
-    positions = filter(None, (build_last_position(device.state) for device in devices))
+def _publish_positions(session: Session, rows: Iterable[PositionRow]) -> None:
+    positions = (
+        PositionRead.model_validate({"id": get_position_id(row.ts), **row._asdict()}, extra="ignore") for row in rows
+    )
     publish_device_events(
         session, [Event(type="position", device_id=position.device_id, payload=position) for position in positions]
     )
