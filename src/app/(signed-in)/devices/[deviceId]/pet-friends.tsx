@@ -1,0 +1,1 @@
+export { PetFriendsScreen as default } from '@/features/friends/PetFriendsScreen';

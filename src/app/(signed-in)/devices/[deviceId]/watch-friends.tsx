@@ -1,0 +1,1 @@
+export { WatchFriendsScreen as default } from '@/features/friends/WatchFriendsScreen';
