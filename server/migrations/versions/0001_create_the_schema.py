@@ -489,6 +489,7 @@ def upgrade() -> None:
     op.create_table(
         "pet_cells",
         sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("cell_id", sa.BigInteger(), nullable=False),
         sa.Column("south", sa.Double(), nullable=False),
         sa.Column("north", sa.Double(), nullable=False),

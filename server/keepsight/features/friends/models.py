@@ -58,6 +58,8 @@ class PetCell(Base):
     __tablename__ = "pet_cells"
 
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True)
+    owner_id: Mapped[UUID]
+    """A copy of `Device.owner_id`, which never changes. The search filters on it before it reads any device."""
     cell_id: Mapped[int] = mapped_column(BigInteger, index=True)
     south: Mapped[float]
     north: Mapped[float]

@@ -70,19 +70,22 @@ def refresh_pet_cells(session: Session) -> None:
         DeviceState.lat.between(PetCell.south, PetCell.north), DeviceState.lon.between(PetCell.west, PetCell.east)
     )
     moved_pets = session.execute(
-        select(Device.id, DeviceState.lat, DeviceState.lon)
+        select(Device.id, Device.owner_id, DeviceState.lat, DeviceState.lon)
         .join(Device.state)
         .outerjoin(PetCell, PetCell.device_id == Device.id)
         .where(Device.type == DeviceType.PET, DeviceState.fix_at.is_not(None), is_in_cell.is_not(True))
         # The lock keeps an unbind from deleting the device before the insert.
         .with_for_update(of=Device, read=True, key_share=True, skip_locked=True)
     )
-    cells = {pet_id: snap_to_cell(lat, lon) for pet_id, lat, lon in moved_pets if lat is not None and lon is not None}
-    if cells:
+    rows = []
+    for pet_id, owner_id, lat, lon in moved_pets:
+        if lat is not None and lon is not None:
+            cell = snap_to_cell(lat, lon)
+            rows.append({"device_id": pet_id, "owner_id": owner_id, "cell_id": cell.id, **cell.bounds})
+    if rows:
         statement = insert(PetCell)
         session.execute(
-            statement.on_conflict_do_update(index_elements=[PetCell.device_id], set_=dict(statement.excluded)),
-            [{"device_id": pet_id, "cell_id": cell.id, **cell.bounds} for pet_id, cell in cells.items()],
+            statement.on_conflict_do_update(index_elements=[PetCell.device_id], set_=dict(statement.excluded)), rows
         )
 
 
@@ -107,16 +110,17 @@ def _select_discoverable_pet_ids(device: Device, cell_ids: Iterable[int]) -> Sel
         select(PetBlock.blocked_owner_id).where(PetBlock.owner_id == device.owner_id),
         select(PetBlock.owner_id).where(PetBlock.blocked_owner_id == device.owner_id),
     )
+    # With a join instead of this subquery, the planner scans all users when few of them are discoverable.
+    is_discoverable = select(User.pet_discoverable).where(User.id == PetCell.owner_id).scalar_subquery()
     return (
         select(Device.id)
         .join(PetCell, PetCell.device_id == Device.id)
-        .join(User, User.id == Device.owner_id)
         .join(Device.state)
         .where(
             equals_any(PetCell.cell_id, cell_ids),
-            User.pet_discoverable,
+            is_discoverable,
             DeviceState.fix_at >= get_current_time() - MAX_FIX_AGE,
-            Device.owner_id != device.owner_id,
-            Device.owner_id.not_in(blocked_owner_ids),
+            PetCell.owner_id != device.owner_id,
+            PetCell.owner_id.not_in(blocked_owner_ids),
         )
     )
