@@ -60,9 +60,14 @@ def list_path_parameters(route_key):
     return re.findall(r"{(\w+)}", route_key)
 
 
+def get_path_values(route_key, household):
+    rule = RULES[route_key]
+    ids = household.child_ids | {"device_id": household.devices[rule.device_type].id}
+    return {name: ids[rule.aliases.get(name, name)] for name in list_path_parameters(route_key)}
+
+
 def build_path(route_key, household, **overrides):
-    parameters = household.child_ids | {"device_id": household.devices[RULES[route_key].device_type].id} | overrides
-    return route_key.split()[1].format(**parameters)
+    return route_key.split()[1].format(**get_path_values(route_key, household) | overrides)
 
 
 def send_request(client, account, route_key, household, **overrides):
@@ -118,7 +123,7 @@ def test_route_admits_only_its_audience(client, household, accounts, route_key):
 
 @pytest.mark.parametrize("route_key", [key for key in ROUTE_KEYS if len(list_path_parameters(key)) > 1])
 def test_child_of_another_device_is_not_found(client, household, neighbors, route_key):
-    foreign_ids = {name: neighbors.child_ids[name] for name in list_path_parameters(route_key)[1:]}
+    foreign_ids = dict(list(get_path_values(route_key, neighbors).items())[1:])
 
     assert send_request(client, household.owner, route_key, household, **foreign_ids).status_code == 404
 
@@ -130,6 +135,23 @@ def test_account_wide_lists_hold_nothing_of_a_device_without_membership(client, 
     texts = {key: send_request(client, accounts[role], key, household).text for key in route_keys}
 
     assert [(key, marker) for key, text in texts.items() for marker in household.markers if marker in text] == []
+
+
+@pytest.mark.parametrize("route_key", [key for key in ROUTE_KEYS if "{thread_id}" in key])
+def test_viewer_of_a_collar_is_no_member_of_its_pet_friend_thread(client, household, route_key):
+    ids = {"thread_id": household.child_ids["friend_thread_id"], "message_id": household.child_ids["friend_message_id"]}
+    household.child_ids |= ids
+
+    assert send_request(client, household.viewer, route_key, household).status_code == 404
+
+
+def test_friend_of_a_watch_reveals_nothing_of_its_imei(household):
+    watch = household.devices[DeviceType.WATCH]
+    paths = ("friends", "commands", "commands/summary")
+
+    text = "".join(household.owner.get(f"/devices/{watch.id}/{path}").text for path in paths)
+
+    assert ("addFriend" in text, re.search(r'"[0-9]{10,15}"|:[0-9]{10,15}\b', text)) == (True, None)
 
 
 def test_alarm_filter_does_not_reach_another_device(household, other_account):

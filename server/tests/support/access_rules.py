@@ -1,7 +1,7 @@
 """Who may call each route of the application. A route without an entry fails tests/security/test_access_matrix.py."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from fastapi.routing import iter_route_contexts
 
@@ -34,6 +34,8 @@ class Rule:
     params: dict | None = None
     build_options: Callable | None = None
     """Takes the household, and returns request options that differ per call."""
+    aliases: dict = field(default_factory=dict)
+    """Maps a path parameter to the name of another of the household's child ids."""
     error_code: str | None = None
     """The error that an allowed caller gets because the request has no valid one-time code."""
 
@@ -145,6 +147,22 @@ RULES = {
     f"POST {DEVICE}/lost-mode/extend": Rule(OWNER, PET),
     f"DELETE {DEVICE}/lost-mode": Rule(OWNER, PET),
     f"WS {DEVICE}/listen": Rule(OWNER, PET),
+    # Friends
+    f"GET {DEVICE}/friends": Rule(MEMBERS, PET),
+    f"POST {DEVICE}/friends": Rule(
+        OWNER, PET, build_options=lambda household: {"json": {"toDeviceId": household.child_ids["peer_id"]}}
+    ),
+    f"PATCH {DEVICE}/friends/{{link_id}}": Rule(OWNER, PET, json={"state": "accepted"}),
+    f"DELETE {DEVICE}/friends/{{link_id}}": Rule(OWNER, PET),
+    f"GET {DEVICE}/nearby-pets": Rule(OWNER, PET),
+    f"GET {DEVICE}/nearby-pets/{{peer_id}}/photos/{{photo_id}}": Rule(
+        MEMBERS, PET, aliases={"photo_id": "peer_photo_id"}
+    ),
+    f"GET {DEVICE}/pet-blocks": Rule(OWNER, PET),
+    f"POST {DEVICE}/pet-blocks": Rule(
+        OWNER, PET, build_options=lambda household: {"json": {"deviceId": household.child_ids["peer_id"]}}
+    ),
+    f"DELETE {DEVICE}/pet-blocks/{{block_id}}": Rule(OWNER, PET),
     # Sharing
     "GET /sharing-summaries": Rule(SIGNED_IN),
     f"GET {DEVICE}/shares": Rule(MEMBERS),
