@@ -1,9 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from keepsight.features.positions.models import Position
+from keepsight.clock import get_current_time
+from keepsight.features.alarms.models import Alarm
+from keepsight.features.positions.models import RETENTION, Position
 from keepsight.features.purges.models import PendingPurge
 from keepsight.integrations import get_integrations
 from keepsight.jobs.queue import enqueue_job
@@ -32,3 +34,9 @@ def run_pending_purges(session: Session) -> None:
             session.execute(delete(Position).where(Position.device_id == purge.device_id))
         get_integrations().storage.delete_directory(purge.key_prefix)
         session.delete(purge)
+
+
+def clear_expired_alarm_positions(session: Session) -> None:
+    """An alarm holds a copy of a position, which must not outlive the original."""
+    is_expired = Alarm.fix_at < get_current_time() - RETENTION
+    session.execute(update(Alarm).where(is_expired).values(lat=None, lon=None, fix_at=None))
