@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+import structlog
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
@@ -28,6 +29,8 @@ from keepsight.features.commands.models import (
 )
 from keepsight.features.devices.models import Device, DeviceType
 from keepsight.features.units.models import HardwareUnit
+
+logger = structlog.get_logger(__name__)
 
 
 def list_units_with_queued_commands(session: Session, *, gateway_id: UUID) -> Sequence[str]:
@@ -98,7 +101,15 @@ def _build_instruction_unless_held(session: Session, command: Command) -> Instru
     if hold_reason and hold_reason != command.hold_reason:
         command.hold_reason = hold_reason
         publish_command(session, command)
-    return None if hold_reason else handler.build_instruction(session, device, command)
+    if hold_reason:
+        return None
+    try:
+        return handler.build_instruction(session, device, command)
+    except OSError:
+        # A clip that cannot be read would otherwise block the unit's later commands until it expires.
+        logger.exception("command_file_unreadable", command_id=str(command.id))
+        set_command_state(session, command, CommandState.FAILED)
+        return None
 
 
 def _repeat_reset(session: Session, command: Command) -> None:

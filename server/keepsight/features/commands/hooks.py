@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 from keepsight.features.commands import instructions
 from keepsight.features.commands.dispatch import resume_commands
 from keepsight.features.commands.handlers import ANY_MEMBER, OWNER_ONLY, CommandHandler, register_command
-from keepsight.features.commands.lifecycle import notify_gateways, queue_command
-from keepsight.features.commands.models import Command, CommandKind
+from keepsight.features.commands.lifecycle import lock_commands, notify_gateways, queue_command
+from keepsight.features.commands.models import PENDING_STATES, Command, CommandKind
 from keepsight.features.commands.report_interval import SetIntervalHandler
 from keepsight.features.commands.time_zone import SyncTimeZoneHandler
 from keepsight.features.devices.capabilities import get_capabilities
@@ -16,6 +16,12 @@ from keepsight.features.units.models import Capability
 from keepsight.features.units.service import units_connected
 
 units_connected.connect(resume_commands)
+
+
+@device_unbinding.connect
+def lock_pending_commands(session: Session, device: Device) -> None:
+    """The gateway locks commands before the device's other rows, so unbinding does too."""
+    lock_commands(session, Command.device_id == device.id, Command.state.in_(PENDING_STATES))
 
 
 @device_unbinding.connect

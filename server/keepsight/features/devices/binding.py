@@ -96,6 +96,9 @@ def bind_device(session: Session, *, user: User, request: DeviceCreate) -> Devic
 def unbind_device(session: Session, *, device: Device) -> None:
     """Delete the device with everything that cascades from it. A job purges its positions and files."""
     device_unbinding.send(session, device)
+    # Ingest and the fix check hold these rows while they insert an alarm, which needs the device row.
+    for model in (DeviceState, DeviceMonitor):
+        session.execute(select(model.device_id).where(model.device_id == device.id).with_for_update())
     session.execute(delete(Device).where(Device.id == device.id))
     schedule_device_purge(session, device_id=device.id)
 

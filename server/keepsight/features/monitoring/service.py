@@ -11,6 +11,7 @@ from keepsight.database import equals_any
 from keepsight.features.alarms.models import AlarmType
 from keepsight.features.alarms.raising import AlarmLocation, is_repeated_alarm, raise_alarm
 from keepsight.features.commands.lifecycle import request_fix
+from keepsight.features.devices.access import reload_devices
 from keepsight.features.devices.models import Device, DeviceState, DeviceType
 from keepsight.features.fences.check import check_fences
 from keepsight.features.monitoring.findings import Findings
@@ -56,7 +57,7 @@ def synchronize_monitors(session: Session, device_ids: Collection[UUID]) -> dict
     Call it before a fence or a school guard changes, so that earlier fixes are checked against the old settings.
     """
     check_new_fixes(session, device_ids)
-    return _load_devices(session, device_ids)
+    return reload_devices(session, device_ids)
 
 
 def _lock_monitors(session: Session, device_ids: Collection[UUID]) -> list[MonitoredDevice]:
@@ -106,7 +107,9 @@ def _check_fix_page(session: Session, devices: Sequence[MonitoredDevice]) -> lis
 
 def _apply_findings(session: Session, findings: Findings) -> None:
     alarm_device_ids = {alarm.device_id for alarm in findings.alarms}
-    devices = _load_devices(session, alarm_device_ids | findings.unconfirmed_device_ids | findings.relocated_device_ids)
+    devices = reload_devices(
+        session, alarm_device_ids | findings.unconfirmed_device_ids | findings.relocated_device_ids
+    )
     refresh_places(session, [devices[device_id] for device_id in findings.relocated_device_ids])
     for device_id, alarm_type, fix, place_name in sorted(findings.alarms, key=lambda alarm: alarm.fix.ts):
         device = devices[device_id]
@@ -124,10 +127,3 @@ def _apply_findings(session: Session, findings: Findings) -> None:
     for device_id in findings.unconfirmed_device_ids:
         if devices[device_id].effective_report_interval_s > MAX_CONFIRMATION_DELAY_S:
             request_fix(session, device=devices[device_id])
-
-
-def _load_devices(session: Session, device_ids: Collection[UUID]) -> dict[UUID, Device]:
-    if not device_ids:
-        return {}
-    query = select(Device).where(equals_any(Device.id, device_ids)).execution_options(populate_existing=True)
-    return {device.id: device for device in session.scalars(query)}

@@ -38,11 +38,9 @@ def store_daily_stats(session: Session, *, device: Device, analyses: Sequence[Da
     """Store the `analyses` that are still current. Call it last: the lock blocks ingest until the commit."""
     if not analyses:
         return
-    # The device's row is locked first, in the order in which unbinding locks the two.
-    time_zone_query = select(Device.time_zone).where(Device.id == device.id)
-    session.execute(time_zone_query.with_for_update(read=True, key_share=True))
+    # Unbinding takes this lock before it deletes the device.
     stale_dates = _lock_stale_dates(session, device)
-    if session.scalar(time_zone_query) != device.time_zone:
+    if session.scalar(select(Device.time_zone).where(Device.id == device.id)) != device.time_zone:
         return
     stored_dates = set()
     for analysis in analyses:
