@@ -2,7 +2,7 @@ import './appMocks';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { useNetworkState } from 'expo-network';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -39,11 +39,17 @@ interface Options {
 
 beforeAll(() => {
   apiServer.listen();
+  // A pending garbage collection timer would keep Jest from exiting.
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   Object.defineProperty(globalThis, 'WebSocket', { value: FakeWebSocket, configurable: true });
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   answerQuestion(false);
   hideToast();
   endSession();
