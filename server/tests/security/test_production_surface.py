@@ -8,10 +8,12 @@ import httpx2
 import pytest
 from fastapi.routing import iter_route_contexts
 
+from benchmarks.deployment import SERVER_DIRECTORY
 from dev.api.app import dev_router
-from tests.support.processes import SERVER_DIRECTORY, START_TIMEOUT_S, run_production_processes
+from tests.support.processes import run_production_processes
 from tests.support.smtp import run_smtp_server
 
+EXIT_TIMEOUT_S = 120
 PROCESS_NAMES = ["migrate", "api", "gateway", "worker", "scheduler"]
 REQUIRED_VARIABLES = ["DATABASE_URL", "REDIS_URL", "JWT_SECRET", "SMTP_URL", "MAIL_FROM", "MEDIA_DIRECTORY"]
 
@@ -19,7 +21,7 @@ REQUIRED_VARIABLES = ["DATABASE_URL", "REDIS_URL", "JWT_SECRET", "SMTP_URL", "MA
 def run_process(name, environment):
     command = [sys.executable, "-m", "keepsight", name]
     return subprocess.run(
-        command, cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True, timeout=START_TIMEOUT_S
+        command, cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True, timeout=EXIT_TIMEOUT_S
     )
 
 
