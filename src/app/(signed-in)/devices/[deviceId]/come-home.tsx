@@ -1,0 +1,1 @@
+export { ComeHomeClipScreen as default } from '@/features/pets/ComeHomeClipScreen';

@@ -1,0 +1,1 @@
+export { LostModeScreen as default } from '@/features/pets/LostModeScreen';

@@ -1,0 +1,1 @@
+export { PetActionsScreen as default } from '@/features/pets/PetActionsScreen';
