@@ -8,7 +8,7 @@ import { showErrorToast } from '@/components/toast';
 import { useIsOnline } from '@/stores/connectivity';
 
 const NOTE =
-  "Other owners see your pets' names, photos, species and rough distance. They never see an exact location or your contact details.";
+  "While this is on, other owners see your pets' names, photos, species and rough distance. They never see an exact location or your contact details.";
 
 export function DiscoverySwitch({ user }: { user: User }): ReactNode {
   const isOnline = useIsOnline();

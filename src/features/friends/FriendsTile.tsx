@@ -25,15 +25,15 @@ export function FriendsTile({ device }: { device: Device }): ReactNode {
   const unreadCount = threads
     .filter(({ kind, deviceId }) => kind === 'petFriend' && deviceId === device.id)
     .reduce((sum, thread) => sum + thread.unreadCount, 0);
-  const news = [requestCount && formatCount(requestCount, 'request'), unreadCount && `${unreadCount} unread`]
+  const pendingText = [requestCount && formatCount(requestCount, 'request'), unreadCount && `${unreadCount} unread`]
     .filter(Boolean)
     .join(' · ');
   return (
     <FeatureTile
       icon="people"
       title="Friends"
-      subtitle={news || describeFriends(device, links)}
-      isHighlighted={news !== ''}
+      subtitle={pendingText || describeFriends(device, links)}
+      isHighlighted={pendingText !== ''}
       href={`/devices/${device.id}/${device.type === 'pet' ? 'pet-friends' : 'watch-friends'}`}
     />
   );

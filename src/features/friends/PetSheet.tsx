@@ -7,7 +7,6 @@ import { useConfirm } from '@/components/confirmation';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
 import { DeviceAvatar } from '@/features/devices/DeviceAvatar';
 import { useIsOnline } from '@/stores/connectivity';
 import { GUTTER, space } from '@/theme';
@@ -55,7 +54,7 @@ export function PetSheet({ device, pet, isOpen, onClose }: Props): ReactNode {
     const message =
       "You and this owner no longer see each other's pets, and any chat between you is deleted. They aren't told.";
     if (await confirm({ title: `Block ${name}'s owner?`, message, confirmLabel: 'Block', isDestructive: true })) {
-      blockPet.mutate({ deviceId: pet.deviceId }, { onSuccess: () => showToast(`${name}'s owner is blocked`) });
+      blockPet.mutate({ deviceId: pet.deviceId });
     }
   }
 

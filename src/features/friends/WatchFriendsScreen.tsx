@@ -58,8 +58,8 @@ function FriendRow({ device, link }: { device: Device; link: FriendLink }): Reac
 function PairingSteps(): ReactNode {
   return (
     <RowGroup title="How to add a friend">
-      <ListRow icon="people" title="Stand together" subtitle="Both watches need to be on Keepsight and online." />
-      <ListRow icon="watch" title="Open Make friends" subtitle="It's in the menu of each watch." />
+      <ListRow icon="people" title="Stand together" subtitle="Both watches must be online on Keepsight." />
+      <ListRow icon="watch" title="Open Friends on each watch" subtitle="Some models call it Make friends." />
       <ListRow icon="hand-left" title="Shake both watches" subtitle="Within 15 seconds of each other." />
     </RowGroup>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Device } from '@/api/types';
@@ -30,7 +30,7 @@ export function IncomingRequestRow({ device, pet, onSelect }: PetRowProps): Reac
   const styles = useStyles();
   const answer = useAnswerRequest(device.id);
   const isDisabled = !useIsOnline() || answer.isPending;
-  const getButtonProps = (state: 'accepted' | 'declined') => ({
+  const getButtonProps = (state: 'accepted' | 'declined'): Omit<ComponentProps<typeof Button>, 'label'> => ({
     isDisabled,
     isLoading: answer.isPending && answer.variables.state === state,
     onPress: () => pet.link && answer.mutate({ linkId: pet.link.id, state }),
@@ -68,7 +68,7 @@ function describeLastMessage(thread: Thread | null | undefined, ownerId: string)
   if (!thread?.lastMessage) return 'Say hello';
   const { body, senderId } = thread.lastMessage;
   const characters = [...(body ?? 'Voice message').replace(/\s+/g, ' ')];
-  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('');
+  const preview = characters.slice(0, MAX_PREVIEW_LENGTH).join('').trimEnd();
   return `${senderId === ownerId ? 'You: ' : ''}${preview}${characters.length > MAX_PREVIEW_LENGTH ? '…' : ''}`;
 }
 

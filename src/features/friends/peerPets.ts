@@ -44,11 +44,12 @@ export function getDiscoveredPets(nearbyPets: NearbyPet[], linkedPets: PeerPet[]
     .filter(({ relation }) => relation === 'none' || relation === 'declined');
 }
 
+/** The space does not break, because the result goes into sentences. */
 export function formatDistance(distanceKm: number, units: Units): string {
-  return formatQuantity(getDistanceQuantity(distanceKm, units));
+  return formatQuantity(getDistanceQuantity(distanceKm, units)).replace(' ', '\u00A0');
 }
 
-/** Returns "Dog · about 1.5 km away", without the parts that are unknown. */
+/** Returns "Dog · About 1.5 km away", without the parts that are unknown. */
 export function describePet({ species, distanceKm }: PeerPet, units: Units): string {
   const distance = distanceKm && formatDistance(distanceKm, units);
   const distanceText = distanceKm === MIN_DISTANCE_KM ? `Within ${distance}` : `About ${distance} away`;

@@ -1,10 +1,16 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api, fetchJson } from '@/api/client';
 import type { ErrorTexts } from '@/api/errors';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
-import { showErrorToast } from '@/components/toast';
+import { showErrorToast, showToast } from '@/components/toast';
 import { threadsQuery } from '@/features/chat/queries';
 
 export type FriendLink = Schemas['FriendLinkRead'];
@@ -25,7 +31,7 @@ const friendKeys = {
   list: (deviceId: string, resource: Resource) => ['friends', deviceId, resource],
 };
 
-function getListOptions<Item>(deviceId: string, resource: Resource) {
+function getListOptions<Item>(deviceId: string, resource: Resource): UseQueryOptions<Item[]> {
   return {
     queryKey: friendKeys.list(deviceId, resource),
     queryFn: () => fetchJson<Item[]>(`/devices/${deviceId}/${resource}`),
@@ -48,9 +54,11 @@ export function usePetBlocks(deviceId: string): UseQueryResult<PetBlock[]> {
 /** Stays pending until the lists are fresh. A block affects every pet of the user, and a link affects the threads. */
 function useFriendMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<unknown>,
+  successText?: string,
 ): UseMutationResult<unknown, Error, Variables> {
   return useMutation({
     mutationFn,
+    onSuccess: () => successText && showToast(successText),
     onError: (error) => showErrorToast(error, ERROR_TEXTS),
     onSettled: () =>
       Promise.all(
@@ -60,7 +68,7 @@ function useFriendMutation<Variables>(
 }
 
 export function useRequestFriendship(deviceId: string): UseMutationResult<unknown, Error, Schemas['FriendLinkCreate']> {
-  return useFriendMutation((request) => api.post(`/devices/${deviceId}/friends`, request));
+  return useFriendMutation((request) => api.post(`/devices/${deviceId}/friends`, request), 'Friend request sent');
 }
 
 export function useAnswerRequest(
@@ -74,7 +82,7 @@ export function useDeleteLink(deviceId: string): UseMutationResult<unknown, Erro
 }
 
 export function useBlockPet(deviceId: string): UseMutationResult<unknown, Error, Schemas['PetBlockCreate']> {
-  return useFriendMutation((request) => api.post(`/devices/${deviceId}/pet-blocks`, request));
+  return useFriendMutation((request) => api.post(`/devices/${deviceId}/pet-blocks`, request), 'Owner blocked');
 }
 
 export function useUnblockPet(deviceId: string): UseMutationResult<unknown, Error, string> {
