@@ -2,6 +2,7 @@
 
 import asyncio
 import signal
+import sys
 import uuid
 from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
@@ -28,6 +29,8 @@ from keepsight.pubsub import receive_messages
 LISTEN_BACKLOG = 16_384
 SWEEP_INTERVAL_S = 1
 CANCEL_RETRY_INTERVAL_S = 0.1
+THREAD_SWITCH_INTERVAL_S = 0.0002
+"""While a batch is stored, each event loop iteration waits this long for the GIL. The default is 5 ms."""
 
 logger = structlog.get_logger(__name__)
 
@@ -166,4 +169,5 @@ async def serve_until_signal() -> None:
 
 
 def run_gateway() -> None:
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_S)
     uvloop.run(serve_until_signal())

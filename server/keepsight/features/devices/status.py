@@ -11,6 +11,7 @@ from keepsight.features.events.service import Event, publish_device_events
 from keepsight.features.positions.schemas import PositionRead, get_position_id
 
 VISIBLE_DIGIT_COUNT = 4
+POSITION_FIELD_NAMES = PositionRead.model_fields.keys() - {"id", "ts"}
 
 
 def mask_digits(digits: str) -> str:
@@ -24,7 +25,7 @@ def get_photo_url(device: Device) -> str | None:
 def build_last_position(state: DeviceState) -> PositionRead | None:
     if state.fix_at is None:
         return None
-    fields = {name: getattr(state, name) for name in PositionRead.model_fields.keys() - {"id", "ts"}}
+    fields = {name: getattr(state, name) for name in POSITION_FIELD_NAMES}
     return PositionRead(id=get_position_id(state.fix_at), ts=state.fix_at, **fields)
 
 
@@ -54,7 +55,7 @@ def build_device_read(share: DeviceShare) -> DeviceRead:
     is_owner = share.role is Role.OWNER
     is_sim_number_visible = is_owner or device.type is DeviceType.WATCH
     return DeviceRead(
-        **dict(build_device_status(device)),
+        **vars(build_device_status(device)),
         id=device.id,
         imei=device.imei if is_owner else mask_digits(device.imei),
         type=device.type,

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from pydantic import SerializeAsAny
 from pydantic_core import to_json
-from sqlalchemy import select
+from sqlalchemy import Text, cast, select
 from sqlalchemy.orm import Session
 
 from keepsight.database import equals_any, run_after_commit
@@ -30,9 +30,10 @@ def publish_device_events(session: Session, events: Sequence[Event]) -> None:
     """Send each event to every member of its device after the commit."""
     if not events:
         return
-    member_ids: dict[UUID, list[UUID]] = {event.device_id: [] for event in events}
-    members = select(DeviceShare.device_id, DeviceShare.user_id).where(equals_any(DeviceShare.device_id, member_ids))
-    for device_id, user_id in session.execute(members):
+    member_ids: dict[UUID, list[str]] = {event.device_id: [] for event in events}
+    # A user id is only serialized again, so it is not parsed.
+    members = select(DeviceShare.device_id, cast(DeviceShare.user_id, Text))
+    for device_id, user_id in session.execute(members.where(equals_any(DeviceShare.device_id, member_ids))).all():
         member_ids[device_id].append(user_id)
     _publish_deliveries(
         session, [(user_id, event.model_dump_json()) for event in events for user_id in member_ids[event.device_id]]
@@ -53,5 +54,5 @@ def decode_deliveries(message: bytes) -> list[tuple[str, str]]:
     return deliveries
 
 
-def _publish_deliveries(session: Session, deliveries: list[tuple[UUID, str]]) -> None:
+def _publish_deliveries(session: Session, deliveries: Sequence[tuple[UUID | str, str]]) -> None:
     run_after_commit(session, lambda: publish_message(EVENT_CHANNEL, to_json(deliveries)))

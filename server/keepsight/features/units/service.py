@@ -16,6 +16,8 @@ from keepsight.features.devices.status import publish_device_statuses
 from keepsight.features.units.models import Gateway, HardwareUnit, WireProtocol, get_unit_id
 from keepsight.signals import Signal
 
+STATUS_PAGE_SIZE = 500
+
 units_connected = Signal[Sequence[str]]()
 """Sent with the ids of units that have just connected."""
 
@@ -93,4 +95,7 @@ def delete_gateways(session: Session, *, silent_since: datetime) -> None:
 
 
 def _publish_statuses(session: Session, unit_ids: Sequence[str]) -> None:
-    publish_device_statuses(session, session.scalars(select(Device).where(equals_any(Device.unit_id, unit_ids))).all())
+    """Load the devices in pages, which bounds the memory that a mass reconnect takes."""
+    for start in range(0, len(unit_ids), STATUS_PAGE_SIZE):
+        devices = select(Device).where(equals_any(Device.unit_id, unit_ids[start : start + STATUS_PAGE_SIZE]))
+        publish_device_statuses(session, session.scalars(devices).all())
