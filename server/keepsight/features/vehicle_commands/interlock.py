@@ -18,7 +18,7 @@ def get_cut_hold_reason(state: DeviceState, *, connected_at: datetime, now: date
     is_fresh = _is_fix_fresh(state, now)
     if state.speed_kmh > MAX_CUT_SPEED_KMH:
         return HoldReason.TOO_FAST if is_fresh else HoldReason.AWAITING_FIX
-    return None if is_fresh or _is_ignition_off(state, connected_at) else HoldReason.AWAITING_FIX
+    return None if is_fresh or _is_parked(state, connected_at) else HoldReason.AWAITING_FIX
 
 
 def _is_fix_fresh(state: DeviceState, now: datetime) -> bool:
@@ -31,6 +31,9 @@ def _is_fix_fresh(state: DeviceState, now: datetime) -> bool:
     return now - min(state.fix_at, state.last_seen_at) < MAX_FIX_AGE
 
 
-def _is_ignition_off(state: DeviceState, connected_at: datetime) -> bool:
+def _is_parked(state: DeviceState, connected_at: datetime) -> bool:
+    # A tracker with no ignition wire reports off while it moves, and its first heartbeat can precede its first fix.
+    if state.gps_fixed and state.fix_at is not None and state.fix_at < connected_at:
+        return False
     reported_at = state.ignition_reported_at
     return state.ignition_on is False and reported_at is not None and reported_at >= connected_at

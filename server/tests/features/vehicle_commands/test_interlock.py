@@ -50,6 +50,17 @@ def test_ignition_report_of_an_earlier_connection_does_not_count(owner, vehicle,
     assert try_cut(owner, vehicle) == ("queued", "awaitingFix")
 
 
+@pytest.mark.parametrize(("gps_fixed", "expected"), [(True, ("queued", "awaitingFix")), (False, ("acked", None))])
+def test_fix_of_an_earlier_connection_counts_only_without_gps(owner, vehicle, clock, gps_fixed, expected):
+    report_telemetry(vehicle, fix=create_fix(HOME))
+    clock.advance(minutes=10)
+    reconnect_device(vehicle)
+
+    report_telemetry(vehicle, ignition_on=False, gps_fixed=gps_fixed)
+
+    assert try_cut(owner, vehicle) == expected
+
+
 @pytest.mark.parametrize("offset", [timedelta(minutes=-5), timedelta(seconds=50), timedelta(days=2000)])
 def test_just_received_fix_with_another_timestamp_is_not_fresh(owner, vehicle, clock, offset):
     report_telemetry(vehicle, fix=create_fix(HOME, ts=clock.now + offset))
