@@ -1,6 +1,8 @@
 """The school guard's timed work: the schoolLate alarm, and fix requests around the start and end times."""
 
+from collections.abc import Collection
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -16,19 +18,21 @@ from keepsight.features.school_guard.calendar import find_overdue_date, is_fix_r
 from keepsight.features.school_guard.models import SCHOOL_NAME, SchoolGuard
 
 
-def run_due_guards(session: Session) -> None:
+def list_due_device_ids(session: Session) -> list[UUID]:
     now = get_current_time()
     enabled_guards = session.execute(select(SchoolGuard, Device.time_zone).join(Device).where(SchoolGuard.enabled))
-    due_device_ids = [
+    return [
         guard.device_id
         for guard, time_zone in enabled_guards
         if find_overdue_date(guard, now=now, time_zone=time_zone)
         or is_fix_request_due(guard, now=now, time_zone=time_zone)
     ]
-    if not due_device_ids:
-        return
+
+
+def run_due_guards(session: Session, device_ids: Collection[UUID]) -> None:
     # An unchecked fix may show the arrival, so the decision is made again under the monitor locks.
-    devices = synchronize_monitors(session, due_device_ids)
+    devices = synchronize_monitors(session, device_ids)
+    now = get_current_time()
     due_guards = select(SchoolGuard).where(equals_any(SchoolGuard.device_id, devices))
     for guard in session.scalars(due_guards.execution_options(populate_existing=True)).all():
         _run_guard(session, guard, devices[guard.device_id], now)

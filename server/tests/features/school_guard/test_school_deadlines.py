@@ -44,6 +44,17 @@ def test_concurrent_timers_raise_one_late_alarm(owner, watch, clock):
     assert list_alarm_types(watch) == ["schoolLate"]
 
 
+def test_every_batch_of_due_watches_is_checked(owner, clock, monkeypatch):
+    monkeypatch.setattr("keepsight.features.school_guard.tasks.BATCH_SIZE", 2)
+    watches = [create_device(owner, DeviceType.WATCH) for _ in range(3)]
+    for watch in watches:
+        save_guard(owner, watch)
+
+    run_deadline_timer(clock, hour=10, minute=15)
+
+    assert [list_alarm_types(watch) for watch in watches] == [["schoolLate"]] * 3
+
+
 def test_today_shows_the_late_alarm(owner, watch, clock):
     save_guard(owner, watch)
 
