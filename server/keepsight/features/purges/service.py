@@ -1,5 +1,6 @@
 from uuid import UUID
 
+import structlog
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
@@ -11,6 +12,8 @@ from keepsight.integrations import get_integrations
 from keepsight.jobs.queue import enqueue_job
 
 PURGE_JOB = "run_purges"
+
+logger = structlog.get_logger(__name__)
 
 
 def get_device_key_prefix(device_id: UUID) -> str:
@@ -32,8 +35,13 @@ def run_pending_purges(session: Session) -> None:
     for purge in session.scalars(select(PendingPurge).with_for_update(skip_locked=True)).all():
         if purge.device_id:
             session.execute(delete(Position).where(Position.device_id == purge.device_id))
-        get_integrations().storage.delete_directory(purge.key_prefix)
-        session.delete(purge)
+        try:
+            get_integrations().storage.delete_directory(purge.key_prefix)
+        except OSError:
+            # The row stays for the next run. An uncaught error would roll back every other purge too.
+            logger.exception("directory_purge_failed", key_prefix=purge.key_prefix)
+        else:
+            session.delete(purge)
 
 
 def clear_expired_alarm_positions(session: Session) -> None:
