@@ -11,7 +11,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from keepsight.errors import InvalidInputError, KeepsightError, RateLimitError, UnavailableError
+from keepsight.errors import InvalidInputError, KeepsightError, NotFoundError, RateLimitError, UnavailableError
 from keepsight.schemas import ApiModel
 
 logger = structlog.get_logger(__name__)
@@ -57,6 +57,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
         return create_error_response(error.status_code, ErrorRead(code=code, message=error.detail))
+
+    @app.exception_handler(FileNotFoundError)
+    async def handle_missing_file(_: Request, error: FileNotFoundError) -> JSONResponse:
+        """A concurrent purge deleted the file, or the database was restored without the media directory."""
+        logger.warning("stored_file_missing", exc_info=error)
+        return create_error_response(404, ErrorRead(code=NotFoundError.code, message="the stored file does not exist"))
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(redis.RedisError)

@@ -1,7 +1,11 @@
+import shutil
+
 import pytest
 import redis
 
+from keepsight.config import get_settings
 from keepsight.rate_limits import RateLimit
+from tests.support.pets import create_photo, upload_photo
 
 
 @pytest.mark.parametrize(
@@ -41,3 +45,10 @@ def test_redis_outage_is_reported_as_unavailable(client, monkeypatch):
     response = client.post("/auth/code", json={"emailOrPhone": "a@example.com"})
 
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_missing_stored_file_is_not_found(owner, collar):
+    photo_url = upload_photo(owner, collar, create_photo()).json()["photoUrl"]
+    shutil.rmtree(get_settings().media_directory)
+
+    assert owner.get(photo_url).json()["code"] == "not_found"
