@@ -11,7 +11,16 @@ from keepsight.features.devices.models import DeviceType
 from keepsight.features.devices.status import publish_device_statuses
 from keepsight.features.units.models import get_live_audio_channel
 from keepsight.pubsub import publish_message
-from tests.support.access_rules import ALLOWED, ROLES, ROUTE_KEYS, RULES, SIGNED_IN
+from tests.support.access_rules import (
+    ALLOWED,
+    ROLES,
+    ROUTE_KEYS,
+    RULES,
+    SIGNED_IN,
+    build_path,
+    get_path_values,
+    list_path_parameters,
+)
 from tests.support.audio import create_audio_file
 from tests.support.factories import add_viewer, create_account, create_device
 from tests.support.gateway import wait_until
@@ -54,20 +63,6 @@ def create_second_viewer(client, household):
     for device in household.devices.values():
         add_viewer(device, viewer)
     return viewer
-
-
-def list_path_parameters(route_key):
-    return re.findall(r"{(\w+)}", route_key)
-
-
-def get_path_values(route_key, household):
-    rule = RULES[route_key]
-    ids = household.child_ids | {"device_id": household.devices[rule.device_type].id}
-    return {name: ids[rule.aliases.get(name, name)] for name in list_path_parameters(route_key)}
-
-
-def build_path(route_key, household, **overrides):
-    return route_key.split()[1].format(**get_path_values(route_key, household) | overrides)
 
 
 def send_request(client, account, route_key, household, **overrides):

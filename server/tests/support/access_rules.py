@@ -1,5 +1,6 @@
 """Who may call each route of the application. A route without an entry fails tests/security/test_access_matrix.py."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
@@ -180,3 +181,17 @@ RULES = {
     "POST /access-requests/{request_id}/approve": Rule(OWNER_PRIVATE),
     "DELETE /access-requests/{request_id}": Rule(OWNER_PRIVATE),
 }
+
+
+def list_path_parameters(route_key):
+    return re.findall(r"{(\w+)}", route_key)
+
+
+def get_path_values(route_key, household):
+    rule = RULES[route_key]
+    ids = household.child_ids | {"device_id": household.devices[rule.device_type].id}
+    return {name: ids[rule.aliases.get(name, name)] for name in list_path_parameters(route_key)}
+
+
+def build_path(route_key, household, **overrides):
+    return route_key.split()[1].format(**get_path_values(route_key, household) | overrides)

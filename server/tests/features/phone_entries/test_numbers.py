@@ -67,11 +67,17 @@ def test_number_must_be_e164(owner, vehicle):
     assert owner.post(f"/devices/{vehicle.id}/numbers", json={"label": "Mum", "number": "0170 1"}).status_code == 422
 
 
-def test_viewer_reads_but_cannot_edit(owner, other_account, vehicle):
+def test_viewer_reads_the_entries(owner, other_account, vehicle):
     add_viewer(vehicle, other_account)
     entry = add_entry(owner, vehicle, 1).json()
 
     assert other_account.get(f"/devices/{vehicle.id}/numbers").json() == [entry]
+
+
+def test_viewer_cannot_edit(owner, other_account, vehicle):
+    add_viewer(vehicle, other_account)
+    entry = add_entry(owner, vehicle, 1).json()
+
     assert add_entry(other_account, vehicle, 2).status_code == 403
     assert other_account.patch(get_entry_url(entry), json={"label": "Mum"}).status_code == 403
     assert other_account.delete(get_entry_url(entry)).status_code == 403
