@@ -5,6 +5,7 @@ from collections.abc import Coroutine
 from uuid import UUID
 
 from fastapi import WebSocket
+from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 
 from keepsight.database import open_transaction
@@ -36,7 +37,7 @@ def authenticate_user_id(token: str) -> UUID:
 
 async def close_with_error(websocket: WebSocket, error: KeepsightError) -> None:
     """Close with code 4000 + the HTTP status of `error`, and with the error code as the reason."""
-    if websocket.client_state.name == "CONNECTED":
+    if websocket.client_state is WebSocketState.CONNECTED:
         await websocket.close(APPLICATION_CLOSE_CODE_OFFSET + error.status_code, error.code)
 
 

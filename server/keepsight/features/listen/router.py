@@ -6,6 +6,7 @@ from functools import partial
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.websockets import WebSocketState
 
 from keepsight.api.websockets import close_with_error, receive_token, run_until_first_exit, wait_for_disconnect
 from keepsight.errors import KeepsightError
@@ -29,7 +30,7 @@ async def stream_live_audio(websocket: WebSocket, device_id: UUID) -> None:
         except KeepsightError as error:
             await close_with_error(websocket, error)
         else:
-            if websocket.client_state.name == "CONNECTED":
+            if websocket.client_state is WebSocketState.CONNECTED:
                 await websocket.close()
 
 
