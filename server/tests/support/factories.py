@@ -51,6 +51,10 @@ def create_device(account, device_type, *, name="Test device", time_zone="UTC", 
     imei = create_imei()
     protocol = protocol or (WireProtocol.GT06 if device_type is DeviceType.VEHICLE else WireProtocol.WATCH)
     connect_unit(protocol, imei if protocol is WireProtocol.GT06 else get_watch_wire_id(imei))
+    return bind_unit(account, device_type, imei=imei, name=name, time_zone=time_zone)
+
+
+def bind_unit(account, device_type, *, imei, name="Test device", time_zone="UTC"):
     request = DeviceCreate(imei=imei, type=device_type, name=name, sim_number="+4915112345678", time_zone=time_zone)
     with open_transaction() as session:
         return bind_device(session, user=account.user, request=request).device

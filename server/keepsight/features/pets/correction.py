@@ -17,6 +17,7 @@ from keepsight.features.devices.access import lock_device
 from keepsight.features.devices.models import Device
 from keepsight.features.pets.schemas import CorrectionQuotaRead
 from keepsight.features.units.models import Capability
+from keepsight.rate_limits import RateLimit
 
 MAX_CORRECTION_COUNT = 3
 CORRECTION_WINDOW = timedelta(minutes=10)
@@ -25,6 +26,12 @@ CORRECTION_DEADLINE = timedelta(seconds=10)
 
 class CorrectionLimitError(RateLimitError):
     code = "correction_limit"
+
+
+CORRECTIONS_PER_UNIT = RateLimit(
+    "corrections_per_unit", max_count=MAX_CORRECTION_COUNT, window=CORRECTION_WINDOW, error_class=CorrectionLimitError
+)
+"""Unbinding deletes the stored commands, so this limit covers the collar's earlier bindings."""
 
 
 class CorrectHandler(CommandHandler):
@@ -42,6 +49,7 @@ class CorrectHandler(CommandHandler):
                 f" within CORRECTION_WINDOW={CORRECTION_WINDOW}",
                 retry_after=timedelta(seconds=retry_after_s),
             )
+        CORRECTIONS_PER_UNIT.consume(device.unit_id)
 
     def build_instruction(self, session: Session, device: Device, command: Command) -> Correct:
         return Correct(command.params["level"], command.created_at + CORRECTION_DEADLINE)

@@ -4,6 +4,7 @@ import pytest
 
 from keepsight.config import get_settings
 from keepsight.features.commands.instructions import Correct
+from keepsight.features.devices.models import DeviceType
 from tests.support.commands import (
     advance_and_expire,
     list_commands,
@@ -11,7 +12,7 @@ from tests.support.commands import (
     receive_instructions,
     request_command,
 )
-from tests.support.factories import add_viewer
+from tests.support.factories import add_viewer, bind_unit
 from tests.support.hardware import claim_command, disconnect_device, reconnect_device
 from tests.support.pets import declare_extensions
 
@@ -52,6 +53,16 @@ def test_concurrent_requests_store_only_three_corrections(owner, extended_collar
 
     assert statuses == [201] * 3 + [429] * 5
     assert len(list_commands(owner, extended_collar, "correct")) == 3
+
+
+def test_binding_the_collar_again_does_not_reset_the_limit(owner, extended_collar, clock):
+    request_corrections_a_minute_apart(owner, extended_collar, clock, 3)
+    owner.delete(f"/devices/{extended_collar.id}")
+    rebound_collar = bind_unit(owner, DeviceType.PET, imei=extended_collar.imei)
+
+    error = request_correction(owner, rebound_collar).json()
+
+    assert (error["code"], error["retryAfterS"]) == ("correction_limit", 420)
 
 
 def test_one_correction_is_allowed_when_the_oldest_leaves_the_window(owner, extended_collar, clock):
