@@ -8,10 +8,18 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
-from keepsight.errors import InvalidInputError, KeepsightError, NotFoundError, RateLimitError, UnavailableError
+from keepsight.errors import (
+    ConflictError,
+    InvalidInputError,
+    KeepsightError,
+    NotFoundError,
+    RateLimitError,
+    UnavailableError,
+)
 from keepsight.schemas import ApiModel
 
 logger = structlog.get_logger(__name__)
@@ -63,6 +71,13 @@ def add_error_handlers(app: FastAPI) -> None:
         """A concurrent purge deleted the file, or the database was restored without the media directory."""
         logger.warning("stored_file_missing", exc_info=error)
         return create_error_response(404, ErrorRead(code=NotFoundError.code, message="the stored file does not exist"))
+
+    @app.exception_handler(IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_change(_: Request, error: Exception) -> JSONResponse:
+        """Services check their input, so this means that a concurrent request, such as an unbind, changed a row."""
+        logger.warning("concurrent_change", exc_info=error)
+        return create_error_response(409, ErrorRead(code=ConflictError.code, message="a row was changed concurrently"))
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(redis.RedisError)

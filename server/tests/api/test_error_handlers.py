@@ -1,10 +1,15 @@
 import shutil
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 import redis
 
 from keepsight.config import get_settings
+from keepsight.database import open_transaction
+from keepsight.features.devices.binding import unbind_device
 from keepsight.rate_limits import RateLimit
+from tests.support.gateway import wait_until
+from tests.support.locks import count_lock_waits
 from tests.support.pets import create_photo, upload_photo
 
 
@@ -52,3 +57,15 @@ def test_missing_stored_file_is_not_found(owner, collar):
     shutil.rmtree(get_settings().media_directory)
 
     assert owner.get(photo_url).json()["code"] == "not_found"
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"), [("POST", "/commands", {"kind": "locate"}), ("PATCH", "", {"name": "Van"})]
+)
+def test_change_during_an_unbind_is_a_conflict(owner, vehicle, method, path, body):
+    with ThreadPoolExecutor() as executor, open_transaction() as session:
+        unbind_device(session, device=vehicle)
+        change = executor.submit(owner.request, method, f"/devices/{vehicle.id}{path}", json=body)
+        wait_until(count_lock_waits)
+
+    assert change.result().status_code == 409
