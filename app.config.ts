@@ -64,7 +64,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-camera', { cameraPermission: 'Keepsight uses the camera to scan a device label or an invite.' }],
+    ['expo-camera', { cameraPermission: 'Keepsight uses the camera to scan a device label.' }],
     [
       'expo-audio',
       {

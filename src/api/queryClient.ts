@@ -5,12 +5,13 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 
 import { hasErrorCode } from './errors';
 
-const POLL_INTERVAL_MS = 10_000;
+export const POLL_INTERVAL_MS = 10_000;
 const CACHE_FORMAT_VERSION = '1';
 
 /** Spread into the options of a query that is small and must open offline. */
 export const SAVED_OFFLINE = { meta: { isSavedOffline: true }, gcTime: Infinity };
 
+/** A covered screen stays mounted, so its queries pass `subscribed: useIsFocused()` to stop polling until it returns. */
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // The next poll is the retry.

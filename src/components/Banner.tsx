@@ -27,6 +27,7 @@ export function Banner({ tone = 'accent', icon, title, message, action }: Banner
   const color = useTheme().colors[tone];
   return (
     <View
+      testID="banner"
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { borderColor: applyOpacity(color, 0.35), backgroundColor: applyOpacity(color, 0.08) }]}
     >

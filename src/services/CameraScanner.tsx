@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ScannerProps } from './types';
 
-/** The symbologies of IMEI labels, and QR for invites. A retail EAN code on the same box is ignored. */
+/** The symbologies of IMEI labels. A retail EAN code on the same box is ignored. */
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['code128', 'code39', 'datamatrix', 'qr'] };
 
 export function CameraScanner({ onScan, style }: ScannerProps): ReactNode {

@@ -2,7 +2,7 @@ import { addServerEventListener } from '@/api/eventStream';
 
 import type { PushGateway } from './types';
 
-/** Delivers the alarms of the event stream, which the app keeps connected while it is in the foreground. */
+/** Delivers the alarms of the event stream, which stays connected until the system suspends the app. */
 export function createEventStreamPushGateway(): PushGateway {
   let isRegistered = false;
   return {

@@ -15,7 +15,7 @@ interface AlarmTypeDescription {
 }
 
 export const ALARM_TYPES: Record<AlarmType, AlarmTypeDescription> = {
-  sos: { icon: 'alert-circle', label: 'SOS', color: 'danger', deviceTypes: ['vehicle', 'watch'] },
+  sos: { icon: 'alert-circle', label: 'SOS', color: 'danger' },
   fenceOut: { icon: 'exit', label: 'Left an area' },
   fenceIn: { icon: 'enter', label: 'Entered an area' },
   schoolLate: { icon: 'time', label: 'Not at school', color: 'danger', deviceTypes: ['watch'] },

@@ -41,10 +41,10 @@ test('edge case: a watch that is silent at 08:15 has no signal and was last seen
 });
 
 test.each<[Partial<Alarm>, string | null]>([
-  [{}, '50.0072, 10.0000'],
+  [{}, 'On the map'],
   [{ placeName: 'Home' }, 'Near Home'],
   [{ type: 'fenceOut', placeName: 'Home' }, null],
-  [{ type: 'schoolLate', placeName: 'School' }, '50.0072, 10.0000'],
+  [{ type: 'schoolLate', placeName: 'School' }, 'On the map'],
   [STALE_FIX, 'Last seen yesterday 14:05'],
   [NO_FIX, 'No location'],
 ])('words the location of %j as %j', (fields, expected) => {

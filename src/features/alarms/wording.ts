@@ -85,7 +85,7 @@ export function describeAlarmLocation(alarm: Alarm, now: number): string | null 
   if (alarm.fixFreshness !== 'current') return `Last seen ${formatMoment(fixAt, now)}`;
   if (TYPES_WITH_PLACE_IN_TITLE.includes(alarm.type)) return null;
   // The place of a schoolLate alarm is the school, where the watch is not.
-  return placeName && alarm.type !== 'schoolLate' ? `Near ${placeName}` : `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+  return placeName && alarm.type !== 'schoolLate' ? `Near ${placeName}` : 'On the map';
 }
 
 export function buildNotification(alarm: Alarm, units: Units, now: number): LocalNotification {

@@ -1,13 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as time from '@/lib/time';
 import { createDevice } from '@test/factories';
 import { createFakeServices } from '@test/fakes/services';
 import { mockError, mockRoute } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '@test/userActions';
 
 async function submitImei(imei: string) {
   await pressButton('Continue');
@@ -88,4 +86,18 @@ test('offers typing when the camera is refused', async () => {
   await pressButton('Scan the barcode');
 
   expect(await screen.findByText('Allow it to scan, or type the IMEI.')).toBeOnTheScreen();
+});
+
+test("binds with UTC when the server refuses the phone's time zone", async () => {
+  jest.spyOn(time, 'getPhoneTimeZone').mockReturnValueOnce('GMT+03:00');
+  const bindRoute = mockError('post', '/devices', 422, 'invalid_input', { fields: { timeZone: 'unknown' } });
+  await renderApp('/bind', { devices: [] });
+
+  await submitDevice();
+
+  await waitFor(() => expect(bindRoute).toHaveBeenCalledTimes(2));
+  expect(bindRoute.mock.calls.map(([{ body }]) => body)).toMatchObject([
+    { timeZone: 'GMT+03:00' },
+    { timeZone: 'UTC' },
+  ]);
 });

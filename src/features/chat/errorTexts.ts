@@ -7,5 +7,4 @@ export const AUDIO_ERROR_TEXTS: ErrorTexts = {
   audio_too_short: 'That recording is too short. Speak for at least a second.',
   audio_too_long: TOO_LONG_TEXT,
   request_entity_too_large: TOO_LONG_TEXT,
-  content_too_large: TOO_LONG_TEXT,
 };

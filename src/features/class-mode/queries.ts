@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -13,6 +14,7 @@ export function useClassSlots(deviceId: string): UseQueryResult<ClassSlot[]> {
   return useQuery({
     queryKey: classSlotKeys.list(deviceId),
     queryFn: () => fetchJson<ClassSlot[]>(`/devices/${deviceId}/class-slots`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -33,6 +34,7 @@ export function useControlCommands(deviceId: string): UseQueryResult<Command[]> 
   return useQuery({
     queryKey: commandKeys.controls(deviceId),
     queryFn: () => fetchJson<Command[]>(`/devices/${deviceId}/commands?${filter}`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }
@@ -41,6 +43,7 @@ export function useCommandSummary(deviceId: string): UseQueryResult<Schemas['Com
   return useQuery({
     queryKey: commandKeys.summary(deviceId),
     queryFn: () => fetchJson<Schemas['CommandSummaryRead']>(`/devices/${deviceId}/commands/summary`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Device } from '@/api/types';
 import { createDevice } from '@test/factories';
@@ -14,7 +14,7 @@ test.each<[Partial<Device>, string]>([
 ])('shows the abnormal status %j', async (fields, expected) => {
   await renderApp('/devices/vehicle-1', { devices: [createDevice(fields)] });
 
-  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(await within(await screen.findByTestId('banner')).findByText(expected)).toBeOnTheScreen();
 });
 
 test('hides Unbind from a viewer', async () => {

@@ -5,21 +5,34 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
-import type { Device, Position, Schemas } from '@/api/types';
-import { useServerEvent } from '@/api/useServerEvent';
+import type { Device, Schemas } from '@/api/types';
+
+function removeDeviceQueries(deviceId: string): void {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(deviceId) });
+}
 
 export const devicesQuery = queryOptions({
   queryKey: ['devices'],
-  queryFn: () => fetchJson<Device[]>('/devices'),
+  queryFn: async ({ queryKey }) => {
+    const devices = await fetchJson<Device[]>('/devices');
+    // The owner can unbind a device or end its share, and its saved data must then leave this phone.
+    const deviceIds = new Set(devices.map(({ id }) => id));
+    for (const { id } of queryClient.getQueryData<Device[]>(queryKey) ?? []) {
+      if (!deviceIds.has(id)) removeDeviceQueries(id);
+    }
+    return devices;
+  },
   staleTime: 2000,
   ...SAVED_OFFLINE,
 });
 
 export function useDevices(): UseQueryResult<Device[]> {
-  return useQuery(devicesQuery);
+  return useQuery({ ...devicesQuery, subscribed: useIsFocused() });
 }
 
 /** The data is null for a device that is not in the user's list. */
@@ -27,26 +40,19 @@ export function useDevice(deviceId: string): UseQueryResult<Device | null> {
   return useQuery({ ...devicesQuery, select: (devices) => devices.find(({ id }) => id === deviceId) ?? null });
 }
 
-function updateCachedDevice(deviceId: string, update: (device: Device) => Device): void {
-  queryClient.setQueryData(devicesQuery.queryKey, (devices) =>
-    devices?.map((device) => (device.id === deviceId ? update(device) : device)),
-  );
-}
-
-function applyPosition(device: Device, position: Position): Device {
-  return { ...device, lastPosition: position, lastFixAt: position.ts };
-}
-
-export function useDeviceEvents(): void {
-  useServerEvent('position', (position, deviceId) =>
-    updateCachedDevice(deviceId, (device) => applyPosition(device, position)),
-  );
-  useServerEvent('device', (status, deviceId) => updateCachedDevice(deviceId, (device) => ({ ...device, ...status })));
+async function postDevice(request: Schemas['DeviceCreate']): Promise<Device> {
+  return (await api.post<Device>('/devices', request)).data;
 }
 
 export function useBindDevice(): UseMutationResult<Device, Error, Schemas['DeviceCreate']> {
   return useMutation({
-    mutationFn: async (request) => (await api.post<Device>('/devices', request)).data,
+    mutationFn: (request) =>
+      postDevice(request).catch((error: unknown) => {
+        // Android can report a zone such as `GMT+03:00`, which is not an IANA name. The owner can change it later.
+        if (hasErrorCode(error, 'invalid_input') && error.fields?.timeZone)
+          return postDevice({ ...request, timeZone: 'UTC' });
+        throw error;
+      }),
     onSuccess: async (device) => {
       await queryClient.cancelQueries({ queryKey: devicesQuery.queryKey });
       queryClient.setQueryData(devicesQuery.queryKey, (devices = []) => [
@@ -62,7 +68,9 @@ export function useUpdateDevice(deviceId: string): UseMutationResult<Device, Err
     mutationFn: async (changes) => (await api.patch<Device>(`/devices/${deviceId}`, changes)).data,
     onSuccess: async (device) => {
       await queryClient.cancelQueries({ queryKey: devicesQuery.queryKey });
-      updateCachedDevice(deviceId, () => device);
+      queryClient.setQueryData(devicesQuery.queryKey, (devices) =>
+        devices?.map((cached) => (cached.id === deviceId ? device : cached)),
+      );
     },
   });
 }
@@ -70,7 +78,7 @@ export function useUpdateDevice(deviceId: string): UseMutationResult<Device, Err
 /** Drops a device that the user no longer has, with every query whose key holds its id. */
 export function removeCachedDevice(deviceId: string): void {
   queryClient.setQueryData(devicesQuery.queryKey, (devices) => devices?.filter(({ id }) => id !== deviceId));
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(deviceId) });
+  removeDeviceQueries(deviceId);
   void queryClient.invalidateQueries();
 }
 

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -15,6 +16,7 @@ export function useFences(deviceId: string): UseQueryResult<Fence[]> {
   return useQuery({
     queryKey: getFencesKey(deviceId),
     queryFn: () => fetchJson<Fence[]>(getFencesPath(deviceId)),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }

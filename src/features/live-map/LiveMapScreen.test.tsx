@@ -89,3 +89,15 @@ test('stays on the device when the location permission is refused', async () => 
 
   expect(services.mapController.centerOn).toHaveBeenLastCalledWith(expect.objectContaining({ lat: 50, lon: 10 }));
 });
+
+test('edge case: a Wi-Fi fix shows its accuracy circle', async () => {
+  await renderTrailOfTwo();
+
+  emitServerEvent({
+    type: 'position',
+    deviceId: 'vehicle-1',
+    payload: createPosition({ source: 'wifi', accuracyM: 60 }),
+  });
+
+  await waitFor(() => expect(screen.getByTestId('map-circle-accuracy')).toHaveProp('radiusM', 60));
+});

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { addMinutes, max, subHours, subMinutes } from 'date-fns';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { fetchJson } from '@/api/client';
@@ -32,6 +33,8 @@ export function useTrail({ id, lastPosition }: Device): Position[] {
       });
     },
     gcTime: 0,
+    // `subscribed: false` would let the trail be collected while the screen is covered.
+    enabled: useIsFocused(),
   });
   useServerEvent('position', (position, deviceId) => {
     if (deviceId === id)

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -17,6 +18,7 @@ export function usePhoneEntries(deviceId: string): UseQueryResult<PhoneEntry[]> 
   return useQuery({
     queryKey: phoneEntryKeys.list(deviceId),
     queryFn: () => fetchJson<PhoneEntry[]>(`/devices/${deviceId}/numbers`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }
@@ -25,6 +27,7 @@ export function useWatchCallers(deviceId: string): UseQueryResult<WatchCallers> 
   return useQuery({
     queryKey: phoneEntryKeys.callers(deviceId),
     queryFn: () => fetchJson<WatchCallers>(`/devices/${deviceId}/callers`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }

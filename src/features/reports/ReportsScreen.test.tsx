@@ -188,3 +188,13 @@ test.each(['Today: 6 km', 'Playback, 3 trips today', 'Reports, 185 km this week'
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   },
 );
+
+test('the Reports tile returns to the tab instead of opening a second copy', async () => {
+  mockRoute('get', REPORTS_PATH, WEEK);
+  await renderApp('/devices/vehicle-1');
+
+  fireEvent.press(await screen.findByLabelText('Reports, 185 km this week'));
+  await screen.findByText('Distance per day');
+
+  expect(screen.getAllByText('Settings', { includeHiddenElements: true })).toHaveLength(1);
+});

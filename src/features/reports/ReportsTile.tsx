@@ -11,5 +11,13 @@ export function ReportsTile({ device }: { device: Device }): ReactNode {
   const units = useUnits();
   const total = useCurrentWeek(device)?.total;
   const subtitle = total ? `${formatQuantity(getDistanceQuantity(total.distanceKm, units))} this week` : 'Daily charts';
-  return <FeatureTile icon="stats-chart" title="Reports" subtitle={subtitle} href={`/reports?deviceId=${device.id}`} />;
+  return (
+    <FeatureTile
+      icon="stats-chart"
+      title="Reports"
+      subtitle={subtitle}
+      opensTab
+      href={`/reports?deviceId=${device.id}`}
+    />
+  );
 }

@@ -38,7 +38,6 @@ export function useReport(device: Device, range: ReportRange, date: string): Use
       return report;
     },
     refetchInterval: ({ state }) => (state.status === 'success' ? POLL_INTERVAL_MS : RETRY_INTERVAL_MS),
-    // A tab stays mounted. This stops its polling while it is hidden, and refreshes it on return.
     subscribed: useIsFocused(),
     ...(isCurrent && SAVED_OFFLINE),
   });

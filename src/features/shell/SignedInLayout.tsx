@@ -5,7 +5,7 @@ import { PlainStack } from '@/components/PlainStack';
 import { AlarmListener } from '@/features/alarms/AlarmListener';
 import { ChatListener } from '@/features/chat/ChatListener';
 import { useCommandEvents } from '@/features/commands/queries';
-import { useDeviceEvents } from '@/features/devices/queries';
+import { useDeviceEvents } from '@/features/devices/useDeviceEvents';
 import { useIsForeground } from '@/lib/useIsForeground';
 import { useServices } from '@/services/ServicesProvider';
 import { useIsOnline } from '@/stores/connectivity';

@@ -1,0 +1,34 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '@/api/queryClient';
+import { createDevice, createPosition } from '@test/factories';
+import { mockRoute } from '@test/mockApi';
+import { emitServerEvent, renderApp } from '@test/renderApp';
+
+import { devicesQuery } from './queries';
+
+const MOVING_POSITION = createPosition({ status: 'moving', speedKmh: 48 });
+
+test('writes a burst of events to the device list once', async () => {
+  const devices = [createDevice({ id: 'vehicle-1' }), createDevice({ id: 'vehicle-2' })];
+  await renderApp('/', { devices });
+  await screen.findAllByText('Stopped');
+  const getUpdateCount = () => queryClient.getQueryState(devicesQuery.queryKey)?.dataUpdateCount ?? 0;
+  const initialCount = getUpdateCount();
+
+  for (const { id } of devices) emitServerEvent({ type: 'position', deviceId: id, payload: MOVING_POSITION });
+
+  await waitFor(() => expect(screen.getAllByText('Moving · 48 km/h')).toHaveLength(2));
+  expect(getUpdateCount() - initialCount).toBe(1);
+});
+
+test('polls the device list when events have postponed the poll for 10 s', async () => {
+  await renderApp('/');
+  await screen.findByText('Family car');
+  mockRoute('get', '/devices', [createDevice({ name: 'Van' })]);
+  act(() => queryClient.setQueryData(devicesQuery.queryKey, [createDevice()], { updatedAt: Date.now() - 10_000 }));
+
+  emitServerEvent({ type: 'position', deviceId: 'vehicle-1', payload: MOVING_POSITION });
+
+  expect(await screen.findByText('Van', {}, { timeout: 8000 })).toBeOnTheScreen();
+});
