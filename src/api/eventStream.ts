@@ -59,7 +59,9 @@ export function connectEventStream(apiUrl: string, token: string): () => void {
     socket = openAuthenticatedSocket(apiUrl, '/events', token);
     socket.onmessage = ({ data }) => {
       reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      dispatchServerEvent(JSON.parse(data));
+      const event = JSON.parse(data);
+      // An installed app can be older than the server, and an uncaught error ends a release build.
+      if (event.type in listeners) dispatchServerEvent(event);
     };
     socket.onclose = () => {
       reconnectTimer = setTimeout(connect, reconnectDelayMs);

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type DimensionValue } from 'react-native';
+import { ScrollView, View, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPadding } from '@/services/map/types';
 import { defineStyles, GUTTER, MIN_TOUCH_SIZE, radii, space } from '@/theme';
 
+import { KeyboardFrame } from './KeyboardFrame';
 import { BackButton, HEADER_HEIGHT, HeaderBar } from './ScreenFrame';
 
 /** The `padding` of a MapView in a MapScreen. It keeps fitted content clear of the header and the panel. */
@@ -35,7 +36,7 @@ export function MapScreen(props: PropsWithChildren<Props>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardFrame style={styles.screen}>
       <View style={styles.map}>
         {map}
         <View style={[styles.header, { top: insets.top }]}>
@@ -63,7 +64,7 @@ export function MapScreen(props: PropsWithChildren<Props>): ReactNode {
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/lib/navigation';
 import { defineStyles, GUTTER, space } from '@/theme';
 
 import { IconButton } from './Button';
+import { KeyboardFrame } from './KeyboardFrame';
 
 export const HEADER_HEIGHT = 60;
 
@@ -15,10 +16,10 @@ export function ScreenFrame({ children, footer }: PropsWithChildren<{ footer?: R
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardFrame style={styles.fill}>
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </View>
   );
 }

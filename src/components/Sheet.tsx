@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/lib/useBackButton';
@@ -44,19 +44,31 @@ export function Sheet({ title, isOpen, onClose, children }: PropsWithChildren<Sh
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
   useBackButton(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) return;
     const sheet = sheetRef.current;
+    isPresentedRef.current = true;
+    // The keyboard would cover the sheet.
+    Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss();
+    return () => {
+      // A `dismiss` after the user has closed the sheet leaves the library in a state that ignores `present`.
+      if (isPresentedRef.current) sheet?.dismiss();
+    };
   }, [isOpen]);
+
+  function handleDismiss(): void {
+    isPresentedRef.current = false;
+    onClose();
+  }
 
   return (
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       animationConfigs={LONG_TIMING}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       backdropComponent={Backdrop}

@@ -61,7 +61,7 @@ export function TextField({ label, hint, error, isMono, onFocus, onBlur, ...prop
 export function FieldError({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Text role="alert" variant="caption" color="danger" style={styles.message}>
+    <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>
       {text}
     </Text>
   );

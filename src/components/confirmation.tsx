@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
 import { BACKDROP_COLOR, defineStyles, radii, space, ThemeProvider, useTheme, type AccentName } from '@/theme';
@@ -35,6 +35,7 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
   return (question) =>
     new Promise((resolve) => {
       answerQuestion(false);
+      Keyboard.dismiss();
       useQuestionStore.setState({ question: { ...question, accent, resolve } });
     });
 }

@@ -1,8 +1,9 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { ScreenOffsetContext } from '@/components/KeyboardFrame';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/stores/connectivity';
 import { defineStyles, space } from '@/theme';
@@ -12,18 +13,26 @@ export function OfflineFrame({ text, children }: PropsWithChildren<{ text: strin
   const styles = useStyles();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const [barHeight, setBarHeight] = useState(0);
   const remainingInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
   return (
     <View style={styles.frame}>
       {!isOnline && (
-        <View role="status" aria-live="polite" style={[styles.bar, { paddingTop: insets.top + space.sm }]}>
+        <View
+          role="status"
+          aria-live="polite"
+          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+          style={[styles.bar, { paddingTop: insets.top + space.sm }]}
+        >
           <Icon name="cloud-offline" size={16} color="warning" />
           <Text variant="caption" color="warning">
             {text}
           </Text>
         </View>
       )}
-      <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={remainingInsets}>
+        <ScreenOffsetContext value={isOnline ? 0 : barHeight}>{children}</ScreenOffsetContext>
+      </SafeAreaInsetsContext>
     </View>
   );
 }
