@@ -34,7 +34,7 @@ export default defineConfig({
     { name: 'screens', testDir: 'test/screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: webServers,
-  globalSetup: './test/e2e/support/buildBundle.ts',
+  globalSetup: './test/e2e/support/build-bundle.ts',
   fullyParallel: true,
   workers: Number(process.env.E2E_WORKER_COUNT ?? 1),
   forbidOnly: Boolean(process.env.CI),

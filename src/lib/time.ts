@@ -10,6 +10,11 @@ export function getPhoneTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
+/** Formats "America/New_York" as "New York, America". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ').split('/').reverse().join(', ');
+}
+
 const USES_24_HOUR_CLOCK = getCalendars()[0].uses24hourClock ?? true;
 
 /** Formats in the phone's clock format, and in its zone unless `timeZone` is given. */

@@ -1,4 +1,4 @@
-import { getDeviceThread, holdRecordButton, postText, typeAndSend } from './chatActions';
+import { getDeviceThread, holdRecordButton, postText, typeAndSend } from './chat-actions';
 import { expect, test } from './support';
 
 test('a held recording reaches the watch', async ({ page, app, account }) => {

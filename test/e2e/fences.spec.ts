@@ -1,4 +1,4 @@
-import { createFences, dragHandle, drawPolygon, GARDEN_OFFSETS } from './fenceActions';
+import { createFences, dragHandle, drawPolygon, GARDEN_OFFSETS } from './fence-actions';
 import { expect, test } from './support';
 
 test('acceptance check 4: driving out of a drawn fence raises exactly one alarm', async ({ page, app, account }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getDeviceThread, holdRecordButton, postText, typeAndSend } from '../e2e/chatActions';
+import { getDeviceThread, holdRecordButton, postText, typeAndSend } from '../e2e/chat-actions';
 import { captureScreen, expect } from '../e2e/support';
 import type { Account, BoundDevice } from '../e2e/support/account';
 

@@ -1,5 +1,5 @@
 import { captureScreen, expect } from '../e2e/support';
-import { createFences, drawPolygon, dragHandle, GARDEN_OFFSETS } from '../e2e/fenceActions';
+import { createFences, drawPolygon, dragHandle, GARDEN_OFFSETS } from '../e2e/fence-actions';
 
 captureScreen('list', async ({ page, app, account }) => {
   const car = await account.createDevice('vehicle', { name: 'Family car' });

@@ -18,12 +18,13 @@ import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
 import { useUpdateDevice } from '@/features/devices/queries';
 import { goBack } from '@/lib/navigation';
 import { formatPhoneNumber } from '@/lib/phone';
+import { formatTimeZone } from '@/lib/time';
 import { formatQuantity, getSpeedQuantity } from '@/lib/units';
 import { nameSchema, phoneSchema } from '@/lib/validation';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { createSpeedLimitSchema } from './speedLimit';
-import { formatTimeZone, TimeZoneField } from './TimeZoneField';
+import { TimeZoneField } from './TimeZoneField';
 
 function DetailsForm({ device }: { device: Device }): ReactNode {
   const isOnline = useIsOnline();

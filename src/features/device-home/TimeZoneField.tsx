@@ -6,14 +6,9 @@ import { RowGroup } from '@/components/Card';
 import { ListRow, RadioRow } from '@/components/ListRow';
 import { QueryView, Skeleton } from '@/components/states';
 import { TextField } from '@/components/TextField';
-import { getPhoneTimeZone } from '@/lib/time';
+import { formatTimeZone, getPhoneTimeZone } from '@/lib/time';
 
 const MAX_MATCH_COUNT = 5;
-
-/** Formats "America/New_York" as "New York, America". */
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ').split('/').reverse().join(', ');
-}
 
 interface Props {
   value: string;

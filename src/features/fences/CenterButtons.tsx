@@ -3,8 +3,8 @@ import type { ReactNode, RefObject } from 'react';
 import type { Device } from '@/api/types';
 import { IconButton } from '@/components/Button';
 import { showToast } from '@/components/toast';
+import { useLocatePhone } from '@/components/useLocatePhone';
 import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
-import { useLocatePhone } from '@/features/live-map/useLocatePhone';
 import type { MapController } from '@/services/map/types';
 
 /** The map buttons of an editor. They move the camera to the device or to the phone. */

@@ -1,6 +1,5 @@
 import type { Device } from '@/api/types';
-import { formatTimeZone } from '@/features/device-home/TimeZoneField';
-import { getPhoneTimeZone } from '@/lib/time';
+import { formatTimeZone, getPhoneTimeZone } from '@/lib/time';
 
 /** Returns a note for a schedule whose time zone is not the phone's. */
 export function getTimeZoneNote({ timeZone }: Device): string | undefined {

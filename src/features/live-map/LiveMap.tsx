@@ -6,6 +6,7 @@ import type { Device, Position } from '@/api/types';
 import { IconButton } from '@/components/Button';
 import { MapScreen, useMapPadding } from '@/components/MapScreen';
 import { showToast } from '@/components/toast';
+import { useLocatePhone } from '@/components/useLocatePhone';
 import { getDeviceMarkers, isPositionCurrent } from '@/features/devices/status';
 import { useFenceShapes } from '@/features/fences/useFenceShapes';
 import type { Coordinate } from '@/lib/geo';
@@ -18,7 +19,6 @@ import { FreshnessPill } from './FreshnessPill';
 import { LivePanel } from './LivePanel';
 import { describePoint, PointCallout } from './PointCallout';
 import { useFollowCamera } from './useFollowCamera';
-import { useLocatePhone } from './useLocatePhone';
 import { useTrail } from './useTrail';
 
 const MAX_POINT_MARKER_COUNT = 120;

@@ -5,9 +5,9 @@ import type { Device } from '@/api/types';
 import { Button } from '@/components/Button';
 import { EmptyState, QueryView, Skeleton, type QueryState } from '@/components/states';
 import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
+import { shiftDate } from '@/lib/dates';
 import { GUTTER } from '@/theme';
 
-import { shiftDate } from './dates';
 import { getOldestDate, isWholeDay, WHOLE_DAY, type PeriodSelection } from './period';
 import type { Timeline } from './route';
 

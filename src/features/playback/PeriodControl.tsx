@@ -8,10 +8,10 @@ import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { shiftDate } from '@/lib/dates';
 import { formatDay, formatScheduleTime, getPhoneTimeZone } from '@/lib/time';
 import { defineStyles, GUTTER, MIN_TOUCH_SIZE, radii, space } from '@/theme';
 
-import { shiftDate } from './dates';
 import { endsOnNextDay, getOldestDate, isWholeDay, WHOLE_DAY, type PeriodSelection } from './period';
 
 interface Props {

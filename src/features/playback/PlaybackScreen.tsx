@@ -6,11 +6,11 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { MapScreen } from '@/components/MapScreen';
 import { useCurrentDevice } from '@/features/devices/DeviceLayout';
+import { useToday } from '@/lib/dates';
 import type { MapController } from '@/services/map/types';
 import { useIsOnline } from '@/stores/connectivity';
 import { GUTTER, space } from '@/theme';
 
-import { useToday } from './dates';
 import { NoRoutePanel } from './NoRoutePanel';
 import { PanelHandle } from './PanelHandle';
 import { getInitialDate, getLastHour, resolvePeriod, WHOLE_DAY, type PeriodSelection } from './period';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { shiftDate } from './dates';
+import { shiftDate } from '@/lib/dates';
+
 import { getInitialDate, getLastHour, resolvePeriod, WHOLE_DAY } from './period';
 
 const BERLIN = 'Europe/Berlin';

@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { format, isMatch, parseISO } from 'date-fns';
 
-import { shiftDate, toDateString } from './dates';
+import { shiftDate, toDateString } from '@/lib/dates';
 
 const RETENTION_DAY_COUNT = 180;
 const MAX_PERIOD_MS = 24 * 3_600_000;

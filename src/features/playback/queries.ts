@@ -3,9 +3,9 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { api, fetchJson } from '@/api/client';
 import type { Device } from '@/api/types';
 import { showErrorToast } from '@/components/toast';
+import { toDateString } from '@/lib/dates';
 import { useServices } from '@/services/ServicesProvider';
 
-import { toDateString } from './dates';
 import type { Period } from './period';
 import type { Timeline } from './route';
 

@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { OptionSheet } from '@/components/Sheet';
 import { EmptyState, QueryView, Skeleton } from '@/components/states';
 import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
-import { useToday } from '@/features/playback/dates';
+import { useToday } from '@/lib/dates';
 import { space } from '@/theme';
 
 import { useReport } from './queries';

@@ -6,8 +6,8 @@ import type { Device } from '@/api/types';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { StatRow } from '@/components/StatRow';
-import { toDateString } from '@/features/playback/dates';
 import { getOldestDate } from '@/features/playback/period';
+import { toDateString } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 
 import { ChartCard } from './ChartCard';

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { BarChart, LineChart, type BarChartPropsType, type LineChartPropsType } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/Text';
+import { LOW_BATTERY_PERCENT } from '@/features/devices/status';
 import { applyOpacity, textStyles, useTheme, type Colors } from '@/theme';
 
 import { getAxisMax } from './series';
@@ -12,7 +13,6 @@ const BAR_AREA_HEIGHT = 112;
 const TOP_MARGIN = 20;
 export const PLOT_HEIGHT = BAR_AREA_HEIGHT + TOP_MARGIN;
 const BAR_WIDTH_RATIO = 0.72;
-const LOW_BATTERY_PERCENT = 20;
 
 interface PlotProps {
   /** Each value gets an equal column of the width that the axis leaves. */

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { fetchJson } from '@/api/client';
 import { SAVED_OFFLINE } from '@/api/queryClient';
 import type { Device } from '@/api/types';
-import { useToday } from '@/features/playback/dates';
+import { useToday } from '@/lib/dates';
 
 import { getPeriodStart, type ReportRange } from './ranges';
 import { sumStats, type PeriodStat, type Report } from './series';

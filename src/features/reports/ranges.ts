@@ -13,7 +13,7 @@ import {
 } from 'date-fns';
 
 import type { Schemas } from '@/api/types';
-import { toDateString } from '@/features/playback/dates';
+import { toDateString } from '@/lib/dates';
 
 export type ReportRange = Schemas['ReportRange'];
 

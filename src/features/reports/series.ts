@@ -2,8 +2,8 @@ import { tz } from '@date-fns/tz';
 import { format, getHours, parseISO } from 'date-fns';
 
 import type { DeviceType, Schemas } from '@/api/types';
-import { toDateString } from '@/features/playback/dates';
 import { getDurationQuantity, MOVEMENT_WORDS } from '@/features/playback/wording';
+import { toDateString } from '@/lib/dates';
 import { formatClockTime } from '@/lib/time';
 import { convertFromKm, getDistanceQuantity, getSpeedQuantity, type Quantity, type Units } from '@/lib/units';
 

@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 
 import { getErrorText } from '@/api/errors';
@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/Card';
 import { useDiscardGuard } from '@/components/confirmation';
 import { DateTimeRow } from '@/components/DateTimeRow';
 import { Screen } from '@/components/Screen';
+import { shiftDate } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
 import { useIsOnline } from '@/stores/connectivity';
 
@@ -19,7 +20,7 @@ import { getUpcomingHoliday } from './schoolDay';
 const DEFAULT_DAY_COUNT = 7;
 
 function createHoliday(start: string, dayCount: number): { start: string; end: string } {
-  return { start, end: format(addDays(parseISO(start), dayCount - 1), 'yyyy-MM-dd') };
+  return { start, end: shiftDate(start, dayCount - 1) };
 }
 
 function HolidayForm({ device, guard }: { device: Device; guard: SchoolGuard }): ReactNode {

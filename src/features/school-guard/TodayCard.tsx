@@ -10,16 +10,17 @@ import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { callNumber } from '@/features/devices/externalActions';
 import { describeDevice, isPositionCurrent } from '@/features/devices/status';
+import { toDateString } from '@/lib/dates';
 import { space } from '@/theme';
 
 import type { SchoolGuard } from './queries';
-import { getLocalDate, summarizeSchoolDay } from './schoolDay';
+import { summarizeSchoolDay } from './schoolDay';
 import { TripProgress } from './TripProgress';
 
 export function TodayCard({ device, guard, now }: { device: Device; guard: SchoolGuard; now: number }): ReactNode {
   const units = useUnits();
   const { icon, color, title, message } = summarizeSchoolDay(guard, device.timeZone, now);
-  const isTripShown = guard.today.kind === 'schoolDay' && guard.today.date >= getLocalDate(now, device.timeZone);
+  const isTripShown = guard.today.kind === 'schoolDay' && guard.today.date >= toDateString(now, device.timeZone);
   const isOverdue = color === 'danger';
   return (
     <Card>

@@ -2,6 +2,7 @@ import { tz } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
 
 import type { IconName } from '@/components/Icon';
+import { toDateString } from '@/lib/dates';
 import { formatClockTime, formatScheduleTime, formatWeekdays } from '@/lib/time';
 import type { ColorName } from '@/theme';
 
@@ -14,10 +15,6 @@ export interface SchoolDaySummary {
   /** `title` in about 15 characters. */
   shortTitle: string;
   message: string;
-}
-
-export function getLocalDate(now: number, timeZone: string): string {
-  return format(now, 'yyyy-MM-dd', { in: tz(timeZone) });
 }
 
 function formatDate(date: string): string {
@@ -94,7 +91,7 @@ export function summarizeSchoolDay(guard: SchoolGuard, timeZone: string, now: nu
   if (guard.today.kind === 'disabled') {
     return createSummary('pause', 'textMuted', 'School Guard is off', 'You get no school alarms.', 'Off');
   }
-  if (guard.today.date < getLocalDate(now, timeZone)) {
+  if (guard.today.date < toDateString(now, timeZone)) {
     return createSummary('time', 'textMuted', 'No news today', "Today's trip loads when you're online.", 'On');
   }
   switch (guard.today.kind) {

@@ -1,5 +1,5 @@
-import { getHandleCenter } from './fenceActions';
-import { createGuardedWatch, createMorningWatch } from './schoolGuardActions';
+import { getHandleCenter } from './fence-actions';
+import { createGuardedWatch, createMorningWatch } from './school-guard-actions';
 import { expect, test } from './support';
 
 test('sets up School Guard and shows the arrival at school', async ({ page, app, account }) => {

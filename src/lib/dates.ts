@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { addDays, format, parseISO } from 'date-fns';
 
-import { useNow } from '@/lib/useNow';
+import { useNow } from './useNow';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
 

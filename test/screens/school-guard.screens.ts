@@ -1,4 +1,4 @@
-import { createGuardedWatch, createMorningWatch, SCHOOL, STREET } from '../e2e/schoolGuardActions';
+import { createGuardedWatch, createMorningWatch, SCHOOL, STREET } from '../e2e/school-guard-actions';
 import { captureScreen, expect } from '../e2e/support';
 
 captureScreen('empty', async ({ page, app, account }) => {
