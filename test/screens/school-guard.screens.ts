@@ -4,14 +4,14 @@ import { captureScreen, expect } from '../e2e/support';
 captureScreen('empty', async ({ page, app, account }) => {
   const watch = await createMorningWatch(account);
   await app.open(`/devices/${watch.id}/school-guard`);
-  await expect(page.getByRole('button', { name: 'Set up School Guard' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Set up School guard' })).toBeVisible();
 });
 
 captureScreen('loading', async ({ page, app, account }) => {
   const watch = await createMorningWatch(account);
   await app.holdRequests(/\/school-guard$/);
   await app.open(`/devices/${watch.id}/school-guard`);
-  await expect(page.getByRole('heading', { name: 'School Guard' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'School guard' })).toBeVisible();
 });
 
 captureScreen('error', async ({ page, app, account }) => {
@@ -61,7 +61,7 @@ captureScreen('skipped-offline', async ({ page, app, account }) => {
 captureScreen('editor-new', async ({ page, app, account }) => {
   const watch = await createMorningWatch(account);
   await app.open(`/devices/${watch.id}/school-guard/edit`);
-  await page.getByRole('button', { name: 'Save School Guard' }).click();
+  await page.getByRole('button', { name: 'Save School guard' }).click();
   await expect(page.getByText(/Choose School/)).toBeVisible();
 });
 

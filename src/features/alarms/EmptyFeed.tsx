@@ -18,7 +18,7 @@ export function EmptyFeed({ hasDevices, isFiltered, onClearFilter }: Props): Rea
       <EmptyState
         icon="notifications"
         title="No alarms yet"
-        message="Add a tracker, a watch or a collar, and its alarms will appear here."
+        message="Bind a tracker, a watch or a collar, and its alarms will appear here."
       >
         <Button label="Bind a device" icon="add" isDisabled={!isOnline} onPress={() => router.push('/bind')} />
       </EmptyState>

@@ -13,7 +13,7 @@ export interface AlarmText {
   message: string;
 }
 
-const UNNAMED_AREAS: Record<DeviceType, string> = { vehicle: 'a fence', watch: 'a safe area', pet: 'the safe area' };
+const UNNAMED_AREAS: Record<DeviceType, string> = { vehicle: 'a fence', watch: 'a fence', pet: 'the safe area' };
 const TYPES_WITH_PLACE_IN_TITLE: AlarmType[] = ['fenceIn', 'fenceOut', 'schoolArrive', 'schoolLeave'];
 
 function describeEntry({ deviceName: name, deviceType }: Alarm, place: string): AlarmText {

@@ -46,7 +46,7 @@ export function DetailsStep({ form, type, error, isPending, onSubmit, onBack, on
     <StepScreen
       stepNumber={3}
       stepCount={BIND_STEP_COUNT}
-      caption="Add device"
+      caption="Bind a device"
       title="Give it a name"
       description="The name shows on the map and in alarms."
       leading={<BackButton onPress={onBack} />}

@@ -50,7 +50,7 @@ export function ImeiStep({ form, type, onBack, onNext }: Props): ReactNode {
     <StepScreen
       stepNumber={2}
       stepCount={BIND_STEP_COUNT}
-      caption="Add device"
+      caption="Bind a device"
       title="Scan or type its IMEI"
       description={`The 15 digits are on the ${DEVICE_TYPES[type].noun}'s label and on its box.`}
       leading={<BackButton onPress={onBack} />}

@@ -21,7 +21,7 @@ export function TypeStep({ type, onChange, onNext }: Props): ReactNode {
     <StepScreen
       stepNumber={1}
       stepCount={BIND_STEP_COUNT}
-      caption="Add device"
+      caption="Bind a device"
       title="What are you adding?"
       description="Have it switched on, with a SIM card that has mobile data."
       leading={<BackButton />}

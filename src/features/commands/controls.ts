@@ -36,8 +36,13 @@ export const CONTROLS: Record<ControlKind, Control> = {
     capability: 'fuelRelay',
     description: 'Lets the engine run again',
   },
-  arm: { label: 'Arm', icon: 'lock-closed', capability: 'arm', description: 'Alerts you if the vehicle is disturbed' },
-  disarm: { label: 'Disarm', icon: 'lock-open', capability: 'arm', description: 'Turns those alerts off' },
+  arm: {
+    label: 'Arm',
+    icon: 'lock-closed',
+    capability: 'arm',
+    description: 'Raises an alarm if the vehicle is disturbed',
+  },
+  disarm: { label: 'Disarm', icon: 'lock-open', capability: 'arm', description: 'Turns those alarms off' },
   playRingtone: { label: 'Ring', icon: 'volume-high', capability: 'ring', description: 'Find it by its sound' },
   setInterval: {
     label: 'Set report interval',

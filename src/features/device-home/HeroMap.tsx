@@ -33,7 +33,7 @@ export function HeroMap({ device, now, onPress }: { device: Device; now: number;
       {device.lastPosition ? (
         <MapView
           ref={mapRef}
-          accessibilityLabel={`Last position of ${device.name}`}
+          accessibilityLabel={`Last location of ${device.name}`}
           initialCoordinates={[device.lastPosition]}
           padding={{ top: topInset, bottom: FADE_HEIGHT / 4 }}
           isInteractive={false}

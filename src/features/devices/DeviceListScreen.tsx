@@ -23,7 +23,7 @@ export function DeviceListScreen(): ReactNode {
   const isOnline = useIsOnline();
   const now = useNow(10_000);
   const devices = query.data ?? [];
-  const action = <IconButton icon="add" label="Add device" onPress={openBinding} isDisabled={!isOnline} />;
+  const action = <IconButton icon="add" label="Bind a new device" onPress={openBinding} isDisabled={!isOnline} />;
 
   if (devices.length === 0) {
     return (
@@ -34,7 +34,7 @@ export function DeviceListScreen(): ReactNode {
             <EmptyState
               icon="navigate-circle"
               title="No devices yet"
-              message="Add a vehicle tracker, a child's watch or a pet collar to see where it is."
+              message="Bind a vehicle tracker, a child's watch or a pet collar to see where it is."
             >
               <Button label="Bind a device" icon="add" onPress={openBinding} isDisabled={!isOnline} />
             </EmptyState>

@@ -25,7 +25,7 @@ function ActiveSwitch({ fence }: { fence: Fence }): ReactNode {
   return (
     <Touchable
       role="switch"
-      aria-label={`Alerts for ${fence.name}`}
+      aria-label={`Alarms for ${fence.name}`}
       aria-checked={isActive}
       haptic="select"
       disabled={!isOnline || update.isPending}

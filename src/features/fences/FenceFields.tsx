@@ -36,7 +36,7 @@ export function FenceFields({ device, control }: { device: Device; control: Cont
             name={name}
             render={({ field }) => (
               <SwitchRow
-                title={`Alert when ${device.name} ${verb}`}
+                title={`Alarm when ${device.name} ${verb}`}
                 value={field.value}
                 onChange={field.onChange}
                 style={PANEL_ROW_STYLE}

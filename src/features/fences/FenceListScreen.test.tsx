@@ -22,11 +22,11 @@ test("calls a pet's fences safe areas", async () => {
   expect(await screen.findByRole('button', { name: 'Add a safe area' })).toBeOnTheScreen();
 });
 
-test('describes the alerts and the schedule of a fence', async () => {
+test('describes the alarms and the schedule of a fence', async () => {
   mockRoute('get', PATH, [createFence({ schedule: { days: [5], start: '22:00', end: '06:00' } })]);
   await renderApp(PATH);
 
-  expect(await screen.findByText('Alerts on leaving')).toBeOnTheScreen();
+  expect(await screen.findByText('Alarms on leaving')).toBeOnTheScreen();
   expect(screen.getByText('Fri 22:00–06:00')).toBeOnTheScreen();
 });
 
@@ -53,9 +53,9 @@ test('pauses a fence with its switch', async () => {
   const update = mockRoute('patch', `${PATH}/fence-1`, createFence({ active: false }));
   await renderApp(PATH);
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Alerts for Home' }));
+  fireEvent.press(await screen.findByRole('switch', { name: 'Alarms for Home' }));
 
-  expect(await screen.findByText('Alerts paused')).toBeOnTheScreen();
+  expect(await screen.findByText('Alarms paused')).toBeOnTheScreen();
   expect(update.mock.lastCall?.[0].body).toEqual({ active: false });
 });
 
@@ -64,10 +64,10 @@ test('restores the switch when pausing fails', async () => {
   mockError('patch', `${PATH}/fence-1`, 500, 'internal_error');
   await renderApp(PATH);
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Alerts for Home' }));
+  fireEvent.press(await screen.findByRole('switch', { name: 'Alarms for Home' }));
 
   await screen.findByText('Something went wrong. Try again.');
-  await waitFor(() => expect(screen.getByRole('switch', { name: 'Alerts for Home' })).toBeChecked());
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Alarms for Home' })).toBeChecked());
 });
 
 test('explains why a 51st fence cannot be added', async () => {

@@ -8,7 +8,7 @@ import { useFences } from './queries';
 import { FENCE_WORDING } from './wording';
 
 function summarizeFences(fences: Fence[] | undefined): string {
-  if (!fences) return 'Exit alerts';
+  if (!fences) return 'Exit alarms';
   if (fences.length === 0) return 'None yet';
   const activeCount = fences.filter((fence) => fence.active).length;
   return activeCount > 0 ? `${activeCount} active` : 'Paused';

@@ -61,10 +61,10 @@ export function describeHours(hours: { start: string; end: string }): string {
 }
 
 export function describeTriggers({ active, onEnter, onExit }: Fence): string {
-  if (!active) return 'Alerts paused';
-  if (onEnter && onExit) return 'Alerts on entering and leaving';
-  if (onEnter) return 'Alerts on entering';
-  return onExit ? 'Alerts on leaving' : 'No alerts';
+  if (!active) return 'Alarms paused';
+  if (onEnter && onExit) return 'Alarms on entering and leaving';
+  if (onEnter) return 'Alarms on entering';
+  return onExit ? 'Alarms on leaving' : 'Alarms off';
 }
 
 export function describeSchedule({ schedule }: Fence): string {

@@ -62,7 +62,7 @@ function GuardEditor({ device, guard }: { device: Device; guard: SchoolGuard | n
 
   async function deleteGuard(): Promise<void> {
     const isConfirmed = await confirm({
-      title: 'Remove School Guard?',
+      title: 'Remove School guard?',
       message: `Home, school and the hours are deleted, and you get no more school alarms for ${device.name}.`,
       confirmLabel: 'Remove',
       isDestructive: true,
@@ -91,14 +91,14 @@ function GuardEditor({ device, guard }: { device: Device; guard: SchoolGuard | n
       panelHeight="46%"
       errorText={issue?.message ?? (save.error ? getErrorText(save.error) : undefined)}
       saveButton={
-        <Button label="Save School Guard" onPress={saveGuard} isLoading={save.isPending} isDisabled={!isOnline} />
+        <Button label="Save School guard" onPress={saveGuard} isLoading={save.isPending} isDisabled={!isOnline} />
       }
       deleteButton={
         guard && (
           <IconButton
             icon="trash-outline"
             color="danger"
-            label="Remove School Guard"
+            label="Remove School guard"
             isDisabled={!isOnline}
             onPress={deleteGuard}
           />
@@ -132,7 +132,7 @@ function GuardEditor({ device, guard }: { device: Device; guard: SchoolGuard | n
 
 export function GuardEditorScreen(): ReactNode {
   return (
-    <GuardFormLoader title="School Guard">
+    <GuardFormLoader title="School guard">
       {(device, guard) => <GuardEditor device={device} guard={guard} />}
     </GuardFormLoader>
   );

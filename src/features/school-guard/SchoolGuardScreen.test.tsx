@@ -75,10 +75,10 @@ test('shows a viewer no controls', async () => {
 
 test("a new guard takes the watch's position as home and a tap as school", async () => {
   const { save } = await openGuard(null);
-  await pressButton('Set up School Guard');
+  await pressButton('Set up School guard');
 
   fireEvent.press(await screen.findByLabelText('Map for placing home and school'), { lat: 50.01, lon: 10.02 });
-  await pressButton('Save School Guard');
+  await pressButton('Save School guard');
 
   expect(await getSavedSettings(save)).toEqual({
     homeLat: 50,
@@ -94,7 +94,7 @@ test("a new guard takes the watch's position as home and a tap as school", async
 test('asks for the school before saving', async () => {
   await openGuard(null, {}, `${PATH}/edit`);
 
-  await pressButton('Save School Guard');
+  await pressButton('Save School guard');
 
   expect(await screen.findByText('Choose School, then tap the map where it is.')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('refuses an end before the start', async () => {
   await pressButton(/School ends/);
   services.pickDateTime('07:00');
 
-  await pressButton('Save School Guard');
+  await pressButton('Save School guard');
 
   expect(await screen.findByText('School has to end after it starts.')).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test('moving the home keeps the holiday', async () => {
   const { save } = await openGuard(createSchoolGuard(holiday), {}, `${PATH}/edit`);
 
   fireEvent(await screen.findByTestId('map-handle-home'), 'drag', { lat: 49.99, lon: 10 });
-  await pressButton('Save School Guard');
+  await pressButton('Save School guard');
 
   expect(await getSavedSettings(save)).toMatchObject({ homeLat: 49.99, ...holiday });
 });
@@ -123,7 +123,7 @@ test('shows a failed save in the editor', async () => {
   await openGuard(createSchoolGuard(), {}, `${PATH}/edit`);
   mockError('put', PATH, 500, 'internal_error');
 
-  await pressButton('Save School Guard');
+  await pressButton('Save School guard');
 
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
 });
@@ -132,11 +132,11 @@ test('removes the guard after a confirmation', async () => {
   await openGuard(createSchoolGuard());
   mockRoute('delete', PATH, null);
   await pressButton(/Places and hours/);
-  await pressButton('Remove School Guard');
+  await pressButton('Remove School guard');
 
   await pressButton('Remove');
 
-  expect(await screen.findByRole('button', { name: 'Set up School Guard' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Set up School guard' })).toBeOnTheScreen();
 });
 
 test('a holiday keeps its length when its first day moves past its last', async () => {
@@ -161,5 +161,5 @@ test('removes a holiday', async () => {
 test('the Device Home tile shows a late arrival', async () => {
   await openGuard(createSchoolGuard({}, { isLate: true }), {}, '/devices/watch-1');
 
-  expect(await screen.findByRole('button', { name: 'School Guard, Not arrived' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'School guard, Not arrived' })).toBeOnTheScreen();
 });

@@ -52,7 +52,7 @@ function GuardIntroduction({ device }: { device: Device }): ReactNode {
     >
       {isOwner && (
         <Button
-          label="Set up School Guard"
+          label="Set up School guard"
           isDisabled={!isOnline}
           onPress={() => router.navigate(`/devices/${device.id}/school-guard/edit`)}
         />
@@ -72,7 +72,7 @@ export function SchoolGuardScreen(): ReactNode {
   useServerEvent('device', refetchGuard);
 
   return (
-    <Screen title="School Guard" subtitle={device.name}>
+    <Screen title="School guard" subtitle={device.name}>
       <QueryView query={query} skeleton={<Skeleton heights={[168, 200, 180]} />}>
         {(guard) => (guard ? <GuardOverview device={device} guard={guard} /> : <GuardIntroduction device={device} />)}
       </QueryView>

@@ -14,8 +14,8 @@ export function SchoolGuardTile({ device }: { device: Device }): ReactNode {
   return (
     <FeatureTile
       icon="school"
-      title="School Guard"
-      subtitle={summary?.shortTitle ?? (guard === null ? 'Not set up' : 'Arrival alerts')}
+      title="School guard"
+      subtitle={summary?.shortTitle ?? (guard === null ? 'Not set up' : 'Arrival alarms')}
       isHighlighted={summary?.color === 'danger'}
       href={`/devices/${device.id}/school-guard`}
     />

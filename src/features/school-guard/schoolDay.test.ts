@@ -26,7 +26,7 @@ test.each<[string, string, Partial<SchoolGuard['today']>]>([
   ['No school today', '09:00', { kind: 'dayOff' }],
   ['Skipped today', '09:00', { kind: 'skipped' }],
   ['On holiday', '09:00', { kind: 'holiday' }],
-  ['School Guard is off', '09:00', { kind: 'disabled' }],
+  ['School guard is off', '09:00', { kind: 'disabled' }],
 ])('says "%s" at %s', (expectedTitle, clockTime, today) => {
   expect(summarizeAt(clockTime, today).title).toBe(expectedTitle);
 });

@@ -89,7 +89,7 @@ function summarizeTrip({ today, start, end }: SchoolGuard, timeZone: string, now
 
 export function summarizeSchoolDay(guard: SchoolGuard, timeZone: string, now: number): SchoolDaySummary {
   if (guard.today.kind === 'disabled') {
-    return createSummary('pause', 'textMuted', 'School Guard is off', 'You get no school alarms.', 'Off');
+    return createSummary('pause', 'textMuted', 'School guard is off', 'You get no school alarms.', 'Off');
   }
   if (guard.today.date < toDateString(now, timeZone)) {
     return createSummary('time', 'textMuted', 'No news today', "Today's trip loads when you're online.", 'On');
