@@ -62,5 +62,5 @@ test('deletes a fence', async ({ page, app, account }) => {
 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(page.getByRole('switch', { name: /^Alerts for/ })).toHaveCount(2);
+  await expect(page.getByRole('switch', { name: /^Alarms for/ })).toHaveCount(2);
 });
