@@ -93,3 +93,16 @@ test('a cold start offline shows saved data, and the app resumes on reconnect', 
 
   await expect(page.getByRole('button', { name: 'Locate now' })).toBeEnabled();
 });
+
+test('a sheet opens again after a tap on its backdrop has closed it', async ({ page, app, account }) => {
+  const car = await account.createDevice('vehicle');
+  await app.open(`/devices/${car.id}`);
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByText('Rename and settings').hover();
+  await page.mouse.click(100, 100);
+  await expect(page.getByText('Rename and settings')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'More' }).click();
+
+  await expect(page.getByText('Rename and settings')).toBeVisible();
+});
