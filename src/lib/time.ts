@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays, differenceInSeconds, format, isSameYear, parse } from 'date-fns';
+import { differenceInCalendarDays, differenceInSeconds, format, isSameYear, parse, parseISO } from 'date-fns';
 import { getCalendars } from 'expo-localization';
 
 type Time = Date | string | number;
@@ -28,6 +28,15 @@ export function formatClockTime(time: Time, options: { withSeconds?: boolean; ti
 export function formatScheduleTime(value: string): string {
   // The reference date has no daylight saving change, which would shift a time in the skipped hour.
   return formatClockTime(parse(value, 'HH:mm', new Date(2000, 0, 1)));
+}
+
+export function formatScheduleRange({ start, end }: { start: string; end: string }): string {
+  return `${formatScheduleTime(start)}–${formatScheduleTime(end)}`;
+}
+
+/** Formats an ISO date, or an ISO time in the phone's zone, as "8 Jan". */
+export function formatShortDate(isoText: string): string {
+  return format(parseISO(isoText), 'd MMM');
 }
 
 export function formatDay(time: Time, now: Time): string {

@@ -39,3 +39,5 @@ export const codeSchema = z
   .string()
   .overwrite((code) => code.replace(/\D/g, ''))
   .length(CODE_LENGTH, `Enter the ${CODE_LENGTH} digits of the code.`);
+
+export const weekdaysSchema = z.array(z.number()).min(1, 'Choose at least one day.');

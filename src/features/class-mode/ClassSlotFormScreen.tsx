@@ -16,10 +16,11 @@ import { showErrorToast } from '@/components/toast';
 import { SettingEditor } from '@/features/commands/SettingEditor';
 import { useCurrentDevice } from '@/features/devices/DeviceLayout';
 import { goBack } from '@/lib/navigation';
+import { formatScheduleRange } from '@/lib/time';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { useClassSlots, useDeleteClassSlot, useSaveClassSlot, type ClassSlot } from './queries';
-import { formatPeriod, type Period } from './schedule';
+import { type Period } from './schedule';
 import { createSlotSchema, ERROR_TEXTS, suggestPeriod } from './slotForm';
 
 interface Props {
@@ -56,7 +57,7 @@ function ClassSlotForm({ device, slot, otherSlots }: Props): ReactNode {
   const submitForm = form.handleSubmit((period) => saveSlot.mutate(period, { onSuccess: closeForm }));
 
   async function confirmDeletion(savedSlot: ClassSlot): Promise<void> {
-    const title = `Delete ${formatPeriod(savedSlot)}?`;
+    const title = `Delete ${formatScheduleRange(savedSlot)}?`;
     const message = 'The watch works normally at this time again.';
     if (await confirm({ title, message, confirmLabel: 'Delete', isDestructive: true })) {
       deleteSlot.mutate(savedSlot.id, { onSuccess: closeForm, onError: (error) => showErrorToast(error) });

@@ -5,12 +5,12 @@ import { SwitchTrack } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
-import { formatWeekdays } from '@/lib/time';
+import { formatScheduleRange, formatWeekdays } from '@/lib/time';
 import { useIsOnline } from '@/stores/connectivity';
 import { space } from '@/theme';
 
 import { useSaveClassSlot, type ClassSlot } from './queries';
-import { containsTime, formatPeriod, type WeekTime } from './schedule';
+import { containsTime, type WeekTime } from './schedule';
 
 interface Props {
   slot: ClassSlot;
@@ -23,12 +23,12 @@ export function SlotRow({ slot, time, onEdit }: Props): ReactNode {
   const isOnline = useIsOnline();
   const saveSlot = useSaveClassSlot(slot.deviceId, slot.id);
   const isEnabled = saveSlot.isPending ? Boolean(saveSlot.variables.enabled) : slot.enabled;
-  const name = `${formatPeriod(slot)}, ${formatWeekdays(slot.days)}`;
+  const name = `${formatScheduleRange(slot)}, ${formatWeekdays(slot.days)}`;
   const enabledText = containsTime(slot, time) ? 'Active now' : 'On';
   const texts = (
     <>
       <Text variant="monoLarge" color={isEnabled ? 'text' : 'textMuted'}>
-        {formatPeriod(slot)}
+        {formatScheduleRange(slot)}
       </Text>
       <Text variant="caption" color="textMuted">
         {formatWeekdays(slot.days)} · {isEnabled ? enabledText : 'Off'}

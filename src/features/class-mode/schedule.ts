@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { getISODay } from 'date-fns';
 
-import { formatScheduleTime, WEEKDAY_NAMES } from '@/lib/time';
+import { WEEKDAY_NAMES } from '@/lib/time';
 
 const MINUTES_PER_DAY = 1440;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -62,10 +62,6 @@ export function getScheduleState(slots: readonly (Period & { enabled: boolean })
 function getContiguousEnd(periods: readonly Period[], day: number, end: string): string {
   const successor = periods.find(({ days, start }) => days.includes(day) && start === end);
   return successor ? getContiguousEnd(periods, day, successor.end) : end;
-}
-
-export function formatPeriod({ start, end }: Pick<Period, 'start' | 'end'>): string {
-  return `${formatScheduleTime(start)}–${formatScheduleTime(end)}`;
 }
 
 export function formatUpcomingDay({ day, dayOffset }: { day: number; dayOffset: number }): string {

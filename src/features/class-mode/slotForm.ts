@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { formatWeekdays } from '@/lib/time';
+import { formatScheduleRange, formatWeekdays } from '@/lib/time';
+import { weekdaysSchema } from '@/lib/validation';
 
-import { findOverlap, formatPeriod, type Period } from './schedule';
+import { findOverlap, type Period } from './schedule';
 
 export const MAX_SLOT_COUNT = 4;
 
@@ -26,15 +27,13 @@ export function suggestPeriod(slots: readonly Period[]): Period {
 }
 
 export function createSlotSchema(otherSlots: readonly Period[]): z.ZodType<Period, Period> {
-  return z
-    .object({ days: z.array(z.number()).min(1, 'Choose at least one day.'), start: z.string(), end: z.string() })
-    .superRefine((period, context) => {
-      const overlap = findOverlap(period, otherSlots);
-      if (period.end <= period.start) {
-        context.addIssue({ code: 'custom', path: ['end'], message: 'The end must be later than the start.' });
-      } else if (overlap) {
-        const message = `This overlaps ${formatPeriod(overlap)}, ${formatWeekdays(overlap.days)}.`;
-        context.addIssue({ code: 'custom', path: ['end'], message });
-      }
-    });
+  return z.object({ days: weekdaysSchema, start: z.string(), end: z.string() }).superRefine((period, context) => {
+    const overlap = findOverlap(period, otherSlots);
+    if (period.end <= period.start) {
+      context.addIssue({ code: 'custom', path: ['end'], message: 'The end must be later than the start.' });
+    } else if (overlap) {
+      const message = `This overlaps ${formatScheduleRange(overlap)}, ${formatWeekdays(overlap.days)}.`;
+      context.addIssue({ code: 'custom', path: ['end'], message });
+    }
+  });
 }

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
-import { nameSchema } from '@/lib/validation';
+import { nameSchema, weekdaysSchema } from '@/lib/validation';
 
 import { serializeOutline, type Fence, type Outline } from './outline';
 import { isAllDay } from './wording';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 export const ALL_DAY = { start: '00:00', end: '00:00' };
-
-export const weekdaysSchema = z.array(z.number()).min(1, 'Choose at least one day.');
 
 export const fenceFormSchema = z.object({
   name: nameSchema,

@@ -1,7 +1,7 @@
 import type { ErrorTexts } from '@/api/errors';
 import type { DeviceType } from '@/api/types';
 import type { IconName } from '@/components/Icon';
-import { formatMoment, formatScheduleTime, formatWeekdays } from '@/lib/time';
+import { formatMoment, formatScheduleRange, formatWeekdays } from '@/lib/time';
 
 import type { Fence } from './outline';
 import { OUTLINE_ERROR_TEXTS } from './outlineError';
@@ -57,7 +57,7 @@ export function isAllDay({ start, end }: { start: string; end: string }): boolea
 }
 
 export function describeHours(hours: { start: string; end: string }): string {
-  return isAllDay(hours) ? 'All day' : `${formatScheduleTime(hours.start)}–${formatScheduleTime(hours.end)}`;
+  return isAllDay(hours) ? 'All day' : formatScheduleRange(hours);
 }
 
 export function describeTriggers({ active, onEnter, onExit }: Fence): string {

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { shiftDate } from '@/lib/dates';
-import { formatDay, formatScheduleTime, getPhoneTimeZone } from '@/lib/time';
+import { formatDay, formatScheduleRange, getPhoneTimeZone } from '@/lib/time';
 import { defineStyles, GUTTER, MIN_TOUCH_SIZE, radii, space } from '@/theme';
 
 import { endsOnNextDay, getOldestDate, isWholeDay, WHOLE_DAY, type PeriodSelection } from './period';
@@ -38,7 +38,7 @@ export function PeriodControl({ selection, today, timeZone, onChange }: Props): 
   const { date, startTime, endTime } = selection;
   const update = (changes: Partial<PeriodSelection>): void => onChange({ ...selection, ...changes });
   const day = formatDay(parseISO(date), parseISO(today));
-  const times = `${formatScheduleTime(startTime)}–${formatScheduleTime(endTime)}`;
+  const times = formatScheduleRange({ start: startTime, end: endTime });
 
   const renderArrow = (dayCount: -1 | 1, isDisabled: boolean): ReactNode => (
     <Touchable

@@ -11,6 +11,7 @@ import { DateTimeRow } from '@/components/DateTimeRow';
 import { Screen } from '@/components/Screen';
 import { shiftDate } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
+import { formatCount } from '@/lib/text';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { GuardFormLoader } from './GuardFormLoader';
@@ -86,7 +87,7 @@ function HolidayForm({ device, guard }: { device: Device; guard: SchoolGuard }):
       </RowGroup>
       <Banner
         icon="sunny"
-        title={dayCount === 1 ? '1 day without school alarms' : `${dayCount} days without school alarms`}
+        title={`${formatCount(dayCount, 'day')} without school alarms`}
         message="They resume by themselves afterwards. SOS and fence alarms keep working."
       />
     </Screen>

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Device } from '@/api/types';
-import { weekdaysSchema } from '@/features/fences/fenceForm';
 import { computeDistanceM, type Coordinate } from '@/lib/geo';
+import { weekdaysSchema } from '@/lib/validation';
 
 import { getGuardPlaces } from './guardPlaces';
 import { getGuardSettings, type GuardSettings, type SchoolGuard } from './queries';

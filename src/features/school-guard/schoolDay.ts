@@ -1,9 +1,9 @@
 import { tz } from '@date-fns/tz';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns';
 
 import type { IconName } from '@/components/Icon';
 import { toDateString } from '@/lib/dates';
-import { formatClockTime, formatScheduleTime, formatWeekdays } from '@/lib/time';
+import { formatClockTime, formatScheduleRange, formatScheduleTime, formatShortDate, formatWeekdays } from '@/lib/time';
 import type { ColorName } from '@/theme';
 
 import type { SchoolGuard } from './queries';
@@ -17,10 +17,6 @@ export interface SchoolDaySummary {
   message: string;
 }
 
-function formatDate(date: string): string {
-  return format(parseISO(date), 'd MMM');
-}
-
 /** Returns the holiday of `guard`, unless it is over. */
 export function getUpcomingHoliday({
   holidayStart,
@@ -31,11 +27,11 @@ export function getUpcomingHoliday({
 }
 
 export function describeHoliday({ start, end }: { start: string; end: string }): string {
-  return start === end ? formatDate(start) : `${formatDate(start)} – ${formatDate(end)}`;
+  return start === end ? formatShortDate(start) : `${formatShortDate(start)} – ${formatShortDate(end)}`;
 }
 
 export function describeSchoolHours({ days, start, end }: SchoolGuard): string {
-  return `${formatWeekdays(days)} · ${formatScheduleTime(start)}–${formatScheduleTime(end)}`;
+  return `${formatWeekdays(days)} · ${formatScheduleRange({ start, end })}`;
 }
 
 function createSummary(
@@ -100,7 +96,7 @@ export function summarizeSchoolDay(guard: SchoolGuard, timeZone: string, now: nu
         'sunny',
         'warning',
         'On holiday',
-        `No school alarms through ${formatDate(guard.holidayEnd ?? guard.today.date)}.`,
+        `No school alarms through ${formatShortDate(guard.holidayEnd ?? guard.today.date)}.`,
       );
     case 'dayOff':
       return createSummary('sunny', 'textMuted', 'No school today', 'Alarms resume on the next school day.');

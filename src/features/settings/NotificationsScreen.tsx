@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Schemas } from '@/api/types';
 import { RowGroup } from '@/components/Card';
 import { useConfirm } from '@/components/confirmation';
 import { SwitchRow } from '@/components/ListRow';
@@ -8,11 +7,10 @@ import { PermissionBanner } from '@/components/permissions';
 import { Screen } from '@/components/Screen';
 import { QueryView, Skeleton } from '@/components/states';
 import { ALARM_TYPES } from '@/features/alarms/alarmTypes';
+import type { AlarmType } from '@/features/alarms/feed';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { useAccountPreferences } from './queries';
-
-type AlarmType = Schemas['AlarmType'];
 
 const GROUP_TITLES = ['Every device', 'School', 'Vehicle'] as const;
 

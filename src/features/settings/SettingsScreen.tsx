@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/states';
 import { useSharingSummaries } from '@/features/sharing/queries';
 import { describeSharing } from '@/features/sharing/wording';
+import { formatCount } from '@/lib/text';
 import { formatAddress } from '@/lib/validation';
 import { usePreferencesStore } from '@/stores/preferences';
 
@@ -19,7 +20,7 @@ import { AccountRows } from './AccountRows';
 import { THEME_OPTIONS, UNIT_OPTIONS } from './options';
 
 function describeNotifications({ mutedAlarmTypes: { length } }: User): string {
-  return length === 0 ? 'All alarms on' : `${length} alarm ${length === 1 ? 'type' : 'types'} off`;
+  return length === 0 ? 'All alarms on' : `${formatCount(length, 'alarm type')} off`;
 }
 
 function ProfileCard(): ReactNode {

@@ -3,10 +3,10 @@ import QRCode from 'react-native-qrcode-svg';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
 import { BRAND_MARK_PATH, BRAND_MARK_SIZE } from '@/components/brandMarkPath';
+import { formatShortDate } from '@/lib/time';
 import { fontFamilies, radii, SCHEME_COLORS, useTheme } from '@/theme';
 
 import type { Invite } from './queries';
-import { formatShortDate } from './wording';
 
 const WIDTH = 288;
 const HEIGHT = 388;

@@ -8,11 +8,11 @@ import { useConfirm } from '@/components/confirmation';
 import { ListRow } from '@/components/ListRow';
 import { PersonAvatar } from '@/components/PersonAvatar';
 import { showErrorToast, showToast } from '@/components/toast';
+import { formatShortDate } from '@/lib/time';
 import { formatAddress } from '@/lib/validation';
 import { useIsOnline } from '@/stores/connectivity';
 
 import { useRemoveViewer, type Share } from './queries';
-import { formatShortDate } from './wording';
 
 function describeMember({ role, address, createdAt }: Share, isOwnShare: boolean): string {
   if (role === 'owner') return 'Owner';

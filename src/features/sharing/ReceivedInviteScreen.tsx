@@ -13,12 +13,13 @@ import { Text } from '@/components/Text';
 import { DEVICE_TYPES } from '@/features/devices/deviceTypes';
 import { triggerHaptic } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
+import { formatShortDate } from '@/lib/time';
 import { useIsOnline } from '@/stores/connectivity';
 import { space, ThemeProvider } from '@/theme';
 
 import { useAcceptInvite, useDeclineInvite, useReceivedInvites, type ReceivedInvite } from './queries';
 import { ViewerRights } from './ViewerRights';
-import { formatShortDate, SHARING_ERROR_TEXTS } from './wording';
+import { SHARING_ERROR_TEXTS } from './wording';
 
 function InviteAnswerScreen({ invite }: { invite: ReceivedInvite }): ReactNode {
   const isOnline = useIsOnline();

@@ -13,6 +13,7 @@ import { QueryView, Skeleton } from '@/components/states';
 import { showErrorToast, showToast } from '@/components/toast';
 import { useCurrentDevice } from '@/features/devices/DeviceLayout';
 import { removeCachedDevice } from '@/features/devices/queries';
+import { formatShortDate } from '@/lib/time';
 import { formatAddress } from '@/lib/validation';
 import { useIsOnline } from '@/stores/connectivity';
 
@@ -20,7 +21,6 @@ import { AccessRequestCard } from './AccessRequestCard';
 import { MemberList } from './MemberList';
 import { useAccessRequests, useInvites, useLeaveDevice, useShares } from './queries';
 import { ViewerRights } from './ViewerRights';
-import { formatShortDate } from './wording';
 
 function AccessRequests({ deviceId }: { deviceId: string }): ReactNode {
   return useAccessRequests()

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -30,7 +31,7 @@ function startSharingRefresh(): void {
 }
 
 function useSavedList<Item>(queryKey: string[], path: string): UseQueryResult<Item[]> {
-  return useQuery({ queryKey, queryFn: () => fetchJson<Item[]>(path), ...SAVED_OFFLINE });
+  return useQuery({ queryKey, queryFn: () => fetchJson<Item[]>(path), subscribed: useIsFocused(), ...SAVED_OFFLINE });
 }
 
 export function useSharingSummaries(): UseQueryResult<SharingSummary[]> {

@@ -1,6 +1,5 @@
-import { format } from 'date-fns';
-
 import type { ErrorTexts } from '@/api/errors';
+import { formatCount } from '@/lib/text';
 
 import type { SharingSummary } from './queries';
 
@@ -9,14 +8,6 @@ export const SHARING_ERROR_TEXTS: ErrorTexts = {
   viewer_limit: 'This device already has 20 co-guardians. The owner has to remove one first.',
   invite_limit: 'You can have up to 20 open invites. Withdraw one first.',
 };
-
-export function formatShortDate(time: string): string {
-  return format(time, 'd MMM');
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function describeDeviceSharing({ viewerCount, inviteCount }: SharingSummary): string {
   const parts = [
