@@ -6,5 +6,6 @@ import { useTheme } from '@/theme';
 /** A stack whose screens draw their own headers. */
 export function PlainStack(props: ComponentProps<typeof Stack>): ReactNode {
   const contentStyle = { backgroundColor: useTheme().colors.background };
-  return <Stack screenOptions={{ headerShown: false, contentStyle }} {...props} />;
+  // From iOS 26, a swipe anywhere goes back by default, which competes with a map's pan and with the scrubber.
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, contentStyle }} {...props} />;
 }

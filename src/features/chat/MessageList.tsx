@@ -1,9 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
-import { useIsForeground } from '@/lib/useIsForeground';
+import { useIsScreenVisible } from '@/lib/useIsScreenVisible';
 import { useNow } from '@/lib/useNow';
 import { useIsOnline } from '@/stores/connectivity';
 import { GUTTER, space, useTheme } from '@/theme';
@@ -26,11 +25,10 @@ interface Props {
 
 function useReadMarker(thread: Thread, rows: MessageRow[], isAtNewest: boolean): void {
   const { mutate: markRead } = useMarkRead(thread.id);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
   const newestId = rows.find(({ isDraft }) => !isDraft)?.id;
-  const shouldMark = thread.unreadCount > 0 && isAtNewest && isFocused && isForeground && isOnline;
+  const shouldMark = thread.unreadCount > 0 && isAtNewest && isVisible && isOnline;
   useEffect(() => {
     if (shouldMark && newestId) markRead(newestId);
   }, [shouldMark, newestId, markRead]);

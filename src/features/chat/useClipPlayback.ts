@@ -1,11 +1,10 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { getAuthorizationHeaders } from '@/api/client';
 import { showToast } from '@/components/toast';
-import { useIsForeground } from '@/lib/useIsForeground';
+import { useStopWhenHidden } from '@/lib/useStopWhenHidden';
 import { useServices } from '@/services/ServicesProvider';
 import type { Services } from '@/services/types';
 
@@ -79,13 +78,9 @@ function createClipPlayer({ apiUrl, files, audioPlayer }: Services, progress: Sh
 export function useClipPlayer(): ClipPlayer {
   const services = useServices();
   const progress = useSharedValue(0);
-  const isForeground = useIsForeground();
   const [player] = useState(() => createClipPlayer(services, progress));
   const { stop } = player.store.getState();
-  useFocusEffect(useCallback(() => stop, [stop]));
-  useEffect(() => {
-    if (!isForeground) stop();
-  }, [isForeground, stop]);
+  useStopWhenHidden(stop);
   return player;
 }
 

@@ -1,9 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { usePermission } from '@/components/permissions';
-import { useIsForeground } from '@/lib/useIsForeground';
+import { useStopWhenHidden } from '@/lib/useStopWhenHidden';
 import { useServices } from '@/services/ServicesProvider';
 import type { RecordedClip } from '@/stores/drafts';
 
@@ -16,15 +15,11 @@ import { createClipRecorder, type ClipRecorderState } from './clipRecorder';
 export function useClipRecorder(onRecorded: (clip: RecordedClip) => void): ClipRecorderState {
   const { audioRecorder } = useServices();
   const requestPermission = usePermission('microphone').request;
-  const isForeground = useIsForeground();
   const [store] = useState(() => createClipRecorder(audioRecorder, { requestPermission, onRecorded }));
   const state = useStore(store);
   const { interrupt, setCallbacks } = state;
 
   useEffect(() => setCallbacks({ requestPermission, onRecorded }));
-  useFocusEffect(useCallback(() => () => void interrupt(), [interrupt]));
-  useEffect(() => {
-    if (!isForeground) void interrupt();
-  }, [isForeground, interrupt]);
+  useStopWhenHidden(interrupt);
   return state;
 }

@@ -33,7 +33,7 @@ export function BlockedOwners({ deviceId }: { deviceId: string }): ReactNode {
   const isOnline = useIsOnline();
   const { data: blocks, isError, refetch } = usePetBlocks(deviceId);
   if (!blocks && isError && isOnline) {
-    const action = { label: 'Retry', onPress: () => void refetch() };
+    const action = { label: 'Try again', onPress: () => void refetch() };
     return <Banner tone="danger" title="Blocked owners didn't load" action={action} />;
   }
   if (!blocks?.length) return null;

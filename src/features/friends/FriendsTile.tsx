@@ -3,13 +3,10 @@ import type { ReactNode } from 'react';
 import type { Device } from '@/api/types';
 import { FeatureTile } from '@/components/FeatureTile';
 import { useThreads } from '@/features/chat/queries';
+import { formatCount } from '@/lib/text';
 
 import { getLinkedPets } from './peerPets';
 import { useFriendLinks, type FriendLink } from './queries';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function describeFriends(device: Device, links: FriendLink[] | undefined): string {
   if (!links) return 'See friends';

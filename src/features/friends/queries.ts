@@ -5,6 +5,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import type { ErrorTexts } from '@/api/errors';
@@ -39,7 +40,7 @@ function getListOptions<Item>(deviceId: string, resource: Resource): UseQueryOpt
 }
 
 export function useFriendLinks(deviceId: string): UseQueryResult<FriendLink[]> {
-  return useQuery({ ...getListOptions<FriendLink>(deviceId, 'friends'), ...SAVED_OFFLINE });
+  return useQuery({ ...getListOptions<FriendLink>(deviceId, 'friends'), subscribed: useIsFocused(), ...SAVED_OFFLINE });
 }
 
 /** Not saved offline: a pet whose owner opts out must not stay on other phones. */

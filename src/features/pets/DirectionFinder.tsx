@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { openDirections } from '@/features/devices/externalActions';
 import { isPositionCurrent } from '@/features/devices/status';
 import type { Coordinate } from '@/lib/geo';
+import { useIsScreenVisible } from '@/lib/useIsScreenVisible';
 import { useServices } from '@/services/ServicesProvider';
 import { defineStyles, radii, space } from '@/theme';
 
@@ -22,7 +23,10 @@ const DISC_SIZE = 64;
 function CompassArrow({ bearingDeg }: { bearingDeg: number }): ReactNode {
   const { phoneLocation } = useServices();
   const [headingDeg, setHeadingDeg] = useState(0);
-  useEffect(() => phoneLocation.watchHeading(setHeadingDeg), [phoneLocation]);
+  const isVisible = useIsScreenVisible();
+  useEffect(() => {
+    if (isVisible) return phoneLocation.watchHeading(setHeadingDeg);
+  }, [phoneLocation, isVisible]);
   return (
     <View testID="compass-arrow" style={{ transform: [{ rotate: `${bearingDeg - headingDeg}deg` }] }}>
       <Icon name="arrow-up" size={36} color="onAccent" />

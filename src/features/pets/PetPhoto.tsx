@@ -21,7 +21,6 @@ const ERROR_TEXTS: ErrorTexts = {
   invalid_photo: "That file isn't a photo we can read. Choose a JPEG, PNG or WebP.",
   photo_too_large: TOO_LARGE_TEXT,
   request_entity_too_large: TOO_LARGE_TEXT,
-  content_too_large: TOO_LARGE_TEXT,
 };
 
 function PhotoButtons({ device }: { device: Device }): ReactNode {

@@ -43,7 +43,7 @@ function ProfileForm({ device, species }: { device: Device; species: string }): 
   return (
     <Screen
       title={TITLE}
-      subtitle="Nearby owners see it only if you turn on Pet friends."
+      subtitle="Nearby owners see it only if you turn on Discoverable."
       footer={<Button label="Save" onPress={save} isLoading={update.isPending} isDisabled={!isOnline || !isDirty} />}
     >
       {update.error && <Banner tone="danger" title="Not saved" message={getErrorText(update.error)} />}

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
@@ -34,6 +35,7 @@ export function usePetProfile(deviceId: string): UseQueryResult<PetProfile> {
   return useQuery({
     queryKey: petKeys.profile(deviceId),
     queryFn: () => fetchJson<PetProfile>(`/devices/${deviceId}/pet-profile`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }
@@ -65,6 +67,7 @@ export function useComeHomeClip(deviceId: string): UseQueryResult<ComeHomeClip |
   return useQuery({
     queryKey: petKeys.comeHomeClip(deviceId),
     queryFn: () => fetchJson<ComeHomeClip | null>(`/devices/${deviceId}/come-home-clip`),
+    subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
 }

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { openAuthenticatedSocket } from '@/api/eventStream';
-import { useIsForeground } from '@/lib/useIsForeground';
+import { useStopWhenHidden } from '@/lib/useStopWhenHidden';
 import { useServices } from '@/services/ServicesProvider';
 import { useSessionStore } from '@/stores/session';
 
@@ -11,7 +10,6 @@ import { createListenSession, type ListenSession } from './listenSession';
 /** Returns the screen's session, which ends when the screen or the app leaves the foreground. */
 export function useListenSession(deviceId: string): ListenSession {
   const { apiUrl, liveAudioPlayer } = useServices();
-  const isForeground = useIsForeground();
   const [session] = useState(() =>
     createListenSession(
       () => openAuthenticatedSocket(apiUrl, `/devices/${deviceId}/listen`, useSessionStore.getState().token ?? ''),
@@ -19,9 +17,6 @@ export function useListenSession(deviceId: string): ListenSession {
     ),
   );
   const { stop } = session.getState();
-  useFocusEffect(useCallback(() => stop, [stop]));
-  useEffect(() => {
-    if (!isForeground) stop();
-  }, [isForeground, stop]);
+  useStopWhenHidden(stop);
   return session;
 }

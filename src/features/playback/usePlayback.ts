@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import type { Coordinate } from '@/lib/geo';
-import { useIsForeground } from '@/lib/useIsForeground';
+import { useIsScreenVisible } from '@/lib/useIsScreenVisible';
 import type { MapController } from '@/services/map/types';
 
 import { Player } from './player';
@@ -23,7 +23,7 @@ export function usePlayback(timeline: Timeline | undefined, mapRef: RefObject<Ma
   const route = useMemo(() => (timeline ? buildPlaybackRoute(timeline) : null), [timeline]);
   const player = useMemo(() => route && new Player(route), [route]);
   const progress = useSharedValue(0);
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
 
   // A return to the app refreshes the timeline, which must not rewind it.
   const previousPlayerRef = useRef<Player>(null);
@@ -50,8 +50,8 @@ export function usePlayback(timeline: Timeline | undefined, mapRef: RefObject<Ma
   }, [player, mapRef, progress]);
 
   useEffect(() => {
-    if (!isForeground) player?.pause();
-  }, [player, isForeground]);
+    if (!isVisible) player?.pause();
+  }, [player, isVisible]);
 
   return useMemo(() => route && player && { route, player, progress }, [route, player, progress]);
 }
