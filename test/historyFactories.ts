@@ -5,7 +5,7 @@ const START_TIME_S = Date.parse('2027-01-10T07:00:00Z') / 1000;
 const TRIP_STEP_S = 10;
 
 /** A trip goes 0.001° north, counted as 0.1 km, every 10 s at 36 km/h. */
-export interface EntryOutline extends Partial<TimelineEntry> {
+interface EntryOutline extends Partial<TimelineEntry> {
   kind: TimelineEntry['kind'];
   durationS: number;
 }

@@ -5,7 +5,7 @@ import { FAKE_API_URL } from './fakes/services';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Parsed when it is JSON. */
   body: unknown;
   query: Record<string, string>;

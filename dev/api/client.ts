@@ -13,7 +13,7 @@ import type {
 } from './types';
 
 /** The routes under /dev, for the simulator panel and the browser tests. */
-export interface DevClient {
+interface DevClient {
   listMessages(to?: string): Promise<OutboxMessage[]>;
   listLogins(): Promise<TestLogin[]>;
   listLandmarks(): Promise<Landmark[]>;

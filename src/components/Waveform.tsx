@@ -7,7 +7,7 @@ import { applyOpacity, useTheme } from '@/theme';
 
 import { buildBarPath } from './waveformGeometry';
 
-export interface WaveformProps {
+interface WaveformProps {
   /** Bar heights from 0 to 1. They are resampled to the number of bars that fit. */
   levels: readonly number[];
   /** The part from the left (0 to 1) that is drawn in `activeColor`. It animates without a React render. */

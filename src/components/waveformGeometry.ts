@@ -1,4 +1,4 @@
-export interface BarLayout {
+interface BarLayout {
   width: number;
   height: number;
   barWidth: number;

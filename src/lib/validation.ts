@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { formatPhoneNumber, parsePhoneInput } from './phone';
 
-export const MAX_NAME_LENGTH = 60;
-export const CODE_LENGTH = 6;
+const MAX_NAME_LENGTH = 60;
+const CODE_LENGTH = 6;
 
 /** Returns a schema whose output is `parse(text)`, and which fails with `message` when that is null. */
 function createParsedSchema(parse: (text: string) => string | null, message: string): z.ZodType<string, string> {

@@ -12,7 +12,7 @@ export interface RecordedClip extends Recording {
   levels: number[];
 }
 
-export type DraftContent = { kind: 'text'; body: string } | { kind: 'voice'; clip: RecordedClip };
+type DraftContent = { kind: 'text'; body: string } | { kind: 'voice'; clip: RecordedClip };
 
 /** A message that the server has not confirmed. Its `id` becomes the message's, so a repeated upload is harmless. */
 export interface Draft {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SCHEME_COLORS, type AccentName, type Colors, type ColorScheme } from './colors';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   accentName: AccentName;
   colors: Colors;

@@ -4,7 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 import type { Coordinate } from '@/lib/geo';
 import type { MapController, MapViewProps } from '@/services/map/types';
 
-export const DEFAULT_PRESS_COORDINATE: Coordinate = { lat: 50, lon: 10 };
+const DEFAULT_PRESS_COORDINATE: Coordinate = { lat: 50, lon: 10 };
 
 /** The controller of every FakeMapView. `createFakeServices` clears its calls. */
 export const fakeMapController = {

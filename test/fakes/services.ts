@@ -22,7 +22,7 @@ import { fakeMapController, FakeMapView } from './FakeMapView';
 
 export const FAKE_API_URL = 'http://127.0.0.1:8000';
 export const FAKE_PHONE_COORDINATE: Coordinate = { lat: 50.001, lon: 10.001 };
-export const FAKE_PHOTO: LocalFile = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
+const FAKE_PHOTO: LocalFile = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
 export const FAKE_RECORDING: Recording = {
   uri: 'file:///cache/voice.m4a',
   name: 'voice.m4a',

@@ -8,14 +8,14 @@ const PARK_SHARE = 0.08;
 const EMPTY_LOT_SHARE = 0.22;
 
 /** A square of blocks. Columns count eastward and rows southward from the crossing at the town's center. */
-export interface BlockRange {
+interface BlockRange {
   firstColumn: number;
   firstRow: number;
   blockCount: number;
 }
 
 /** SVG path data in meters from the first corner of the range. */
-export interface TownPaths {
+interface TownPaths {
   streets: string;
   avenues: string;
   parks: string;

@@ -8,7 +8,7 @@ export interface AlarmFilter {
   type?: AlarmType;
 }
 
-export type FeedItem = { kind: 'day'; key: string; label: string } | { kind: 'alarm'; key: string; alarm: Alarm };
+type FeedItem = { kind: 'day'; key: string; label: string } | { kind: 'alarm'; key: string; alarm: Alarm };
 
 const MAX_DISPLAYED_COUNT = 99;
 

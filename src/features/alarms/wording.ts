@@ -6,7 +6,7 @@ import type { LocalNotification } from '@/services/types';
 
 import { getAlarmHref, type AlarmType } from './feed';
 
-export interface AlarmText {
+interface AlarmText {
   /** Short, and without the device's name. */
   title: string;
   /** Whole sentences that name the device. */

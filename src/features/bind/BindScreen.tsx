@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/errors';
-import { useDiscardGuard } from '@/components/confirmation';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useBindDevice } from '@/features/devices/queries';
 import { triggerHaptic } from '@/lib/haptics';
 import { getPhoneTimeZone } from '@/lib/time';

@@ -9,7 +9,7 @@ export function extractImeiDigits(text: string): string {
   return labeledImei ?? compactText.replace(/\D/g, '');
 }
 
-export function hasValidCheckDigit(digits: string): boolean {
+function hasValidCheckDigit(digits: string): boolean {
   const total = [...digits].reverse().reduce((sum, digit, index) => {
     const value = Number(digit) * (index % 2 === 1 ? 2 : 1);
     return sum + (value > 9 ? value - 9 : value);

@@ -4,13 +4,13 @@ import { resampleLevels } from '@/components/waveformGeometry';
 import type { AudioRecorder } from '@/services/types';
 import type { RecordedClip } from '@/stores/drafts';
 
-export const MIN_CLIP_DURATION_MS = 1000;
+const MIN_CLIP_DURATION_MS = 1000;
 export const MAX_CLIP_DURATION_MS = 60_000;
 const CLIP_LEVEL_COUNT = 48;
 
 /** `hold` ends when the finger lifts, and `tap` at the next tap. */
-export type RecordingMode = 'hold' | 'tap';
-export type RecordingProblem = 'tooShort' | 'failed';
+type RecordingMode = 'hold' | 'tap';
+type RecordingProblem = 'tooShort' | 'failed';
 
 export interface ClipRecorderState {
   /** `interrupted` keeps a clip that was cut short, until the user sends or discards it. */
@@ -32,7 +32,7 @@ export interface ClipRecorderState {
   setCallbacks(callbacks: ClipRecorderCallbacks): void;
 }
 
-export interface ClipRecorderCallbacks {
+interface ClipRecorderCallbacks {
   /** Resolves to whether the microphone may be used. */
   requestPermission(): Promise<boolean>;
   onRecorded(clip: RecordedClip): void;

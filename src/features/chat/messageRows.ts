@@ -7,7 +7,7 @@ import type { ClipSource } from './useClipPlayback';
 
 const MAX_PEAK = 100;
 
-export type VoiceContent = { kind: 'voice'; levels: number[] } & ClipSource;
+type VoiceContent = { kind: 'voice'; levels: number[] } & ClipSource;
 
 /** A stored message or a draft, as the list shows it. */
 export interface MessageRow {

@@ -84,7 +84,7 @@ export function useClipPlayer(): ClipPlayer {
   return player;
 }
 
-export interface ClipPlayback {
+interface ClipPlayback {
   status: 'idle' | 'loading' | 'playing';
   positionS: number;
   /** For Waveform. Undefined while idle. */

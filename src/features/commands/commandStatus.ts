@@ -6,7 +6,7 @@ import type { ColorName } from '@/theme';
 
 import { formatMaxCutSpeed } from './controls';
 
-export interface CommandStatus {
+interface CommandStatus {
   label: 'Pending' | 'Done' | 'Failed' | 'Expired' | 'Cancelled' | 'Replaced';
   reason: string;
   color: ColorName;

@@ -8,7 +8,7 @@ import { useServerEvent } from '@/api/useServerEvent';
 
 import { CONTROL_KINDS } from './controls';
 
-export const commandKeys = {
+const commandKeys = {
   list: (deviceId: string) => ['commands', deviceId] as const,
   controls: (deviceId: string) => ['commands', deviceId, 'controls'] as const,
   summary: (deviceId: string) => ['commands', deviceId, 'summary'] as const,

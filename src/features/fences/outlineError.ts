@@ -10,7 +10,7 @@ export const OUTLINE_ERROR_TEXTS = {
   tooSmall: 'This area is too small. Move its points further apart.',
 } as const;
 
-export type OutlineError = keyof typeof OUTLINE_ERROR_TEXTS;
+type OutlineError = keyof typeof OUTLINE_ERROR_TEXTS;
 
 export function findOutlineError(outline: Outline): OutlineError | null {
   const { shape, points } = outline;

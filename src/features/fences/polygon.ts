@@ -4,7 +4,7 @@ const METERS_PER_DEGREE = 111_195;
 /** A new vertex that lengthens an edge by less than this fraction lies on that edge. */
 const MAX_ON_EDGE_DETOUR = 0.05;
 
-export interface PlanePoint {
+interface PlanePoint {
   x: number;
   y: number;
 }

@@ -2,7 +2,7 @@ import { formatQuantity, getDistanceQuantity, type Units } from '@/lib/units';
 
 import type { FriendLink, NearbyPet } from './queries';
 
-export type Relation = 'none' | 'incoming' | 'outgoing' | 'declined' | 'friend';
+type Relation = 'none' | 'incoming' | 'outgoing' | 'declined' | 'friend';
 
 /** Another owner's pet, from a link, from the nearby list or from both. */
 export interface PeerPet {

@@ -14,7 +14,7 @@ const MAX_SPAN_H = 2;
 const CLOCK_MARGIN_MIN = 10;
 
 /** Appends `position` unless `trail` already reaches it. */
-export function extendTrail(trail: Position[], position: Position | null): Position[] {
+function extendTrail(trail: Position[], position: Position | null): Position[] {
   const lastId = trail.at(-1)?.id ?? 0;
   return position && position.id > lastId ? [...trail, position] : trail;
 }

@@ -5,7 +5,7 @@ import { formatQuantity, getCompassPoint, getLengthQuantity, type Units } from '
 const MIN_DIRECTION_DISTANCE_M = 15;
 const COMPASS_WORDS: Partial<Record<string, string>> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
-export interface PetDirection {
+interface PetDirection {
   distanceText: string;
   directionText: string;
   /** Null when the phone is within the error of the fix, where a bearing would be noise. */

@@ -11,7 +11,7 @@ const SAMPLE_RATE_HZ = 8000;
 const AUDIO_TIMEOUT_MS = 15_000;
 const NORMAL_CLOSE_CODE = 1000;
 
-export interface ListenState {
+interface ListenState {
   status: 'idle' | 'connecting' | 'listening';
   startedAtMs: number;
   /** The levels of the latest chunks, oldest first. */

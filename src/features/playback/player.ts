@@ -3,17 +3,17 @@ import { createStore, type StoreApi } from 'zustand';
 import { getEntryOffsetMs, sampleRoute, type PlaybackRoute, type RouteSample } from './route';
 
 export const PLAYBACK_RATES = [1, 4, 16] as const;
-export type PlaybackRate = (typeof PLAYBACK_RATES)[number];
+type PlaybackRate = (typeof PLAYBACK_RATES)[number];
 
 /** The map and the scrubber interpolate between two ticks on their own. */
-export const TICK_INTERVAL_MS = 50;
+const TICK_INTERVAL_MS = 50;
 const READOUT_INTERVAL_MS = 250;
 /** A longer pause of the JavaScript thread does not skip a part of the route. */
 const MAX_TICK_ELAPSED_MS = 500;
 /** Within this time of an entry's start, "previous" goes to the entry before it. */
 const RESTART_THRESHOLD_MS = 1500;
 
-export interface PlayerState {
+interface PlayerState {
   isPlaying: boolean;
   rate: PlaybackRate;
   /** What the text readouts show. It changes at most every READOUT_INTERVAL_MS while the position is moving. */

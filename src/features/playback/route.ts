@@ -11,7 +11,7 @@ const STOP_PLAYBACK_MS = 400;
 const PROFILE_LEVEL_COUNT = 240;
 const SECONDS_PER_HOUR = 3600;
 
-export interface RoutePoint extends Coordinate {
+interface RoutePoint extends Coordinate {
   timeS: number;
   speedKmh: number;
   /** The playback time at 1×. */

@@ -28,7 +28,7 @@ export const guardFormSchema = z
     error: 'Home and school are in the same spot. Move one of them.',
   });
 
-export type GuardFormInput = z.input<typeof guardFormSchema>;
+type GuardFormInput = z.input<typeof guardFormSchema>;
 
 /** A new guard suggests the watch's position as home. */
 export function getGuardFormValues({ lastPosition }: Device, guard: SchoolGuard | null): GuardFormInput {

@@ -8,7 +8,7 @@ import type { ColorName } from '@/theme';
 
 import type { SchoolGuard } from './queries';
 
-export interface SchoolDaySummary {
+interface SchoolDaySummary {
   icon: IconName;
   color: ColorName;
   title: string;

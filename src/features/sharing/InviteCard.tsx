@@ -20,7 +20,7 @@ const CODE_MARGIN = (PANEL_SIZE - CODE_SIZE) / 2;
 /** The card is exported as an image, so it has the same colors in both themes. */
 const COLORS = SCHEME_COLORS.dark;
 
-export function getInviteLink(inviteId: string): string {
+function getInviteLink(inviteId: string): string {
   return `keepsight://invites/${inviteId}`;
 }
 

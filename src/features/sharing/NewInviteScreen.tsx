@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import { getErrorText } from '@/api/errors';
 import { Button } from '@/components/Button';
-import { useDiscardGuard } from '@/components/confirmation';
 import { Screen } from '@/components/Screen';
 import { FormField } from '@/components/TextField';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useCurrentDevice } from '@/features/devices/DeviceLayout';
 import { triggerHaptic } from '@/lib/haptics';
 import { addressSchema } from '@/lib/validation';

@@ -1,7 +1,7 @@
 import type { AudioPlayer, PlaybackListener } from '../types';
 
 /** Starts `uri`, reports to `listener` asynchronously, and returns the function that releases the clip. */
-export type StartClip = (uri: string, listener: PlaybackListener) => () => void;
+type StartClip = (uri: string, listener: PlaybackListener) => () => void;
 
 /** Returns a player that plays one clip at a time and calls each clip's `onEnd` exactly once. */
 export function createExclusivePlayer(startClip: StartClip): AudioPlayer {

@@ -1,6 +1,6 @@
 import type { AudioRecorder } from '../types';
 
-export type RecordingSession = Pick<AudioRecorder, 'stop' | 'cancel'>;
+type RecordingSession = Pick<AudioRecorder, 'stop' | 'cancel'>;
 
 /**
  * Returns a recorder whose calls run one after another, so that a finger that lifts while the microphone is still

@@ -21,7 +21,7 @@ export interface Viewport extends Size {
   camera: Camera;
 }
 
-export const STREET_ZOOM = 16;
+const STREET_ZOOM = 16;
 const MIN_ZOOM = 0;
 const MAX_ZOOM = 20;
 const MAX_FIT_ZOOM = 17;

@@ -14,7 +14,7 @@ interface MarkerMove {
   durationMs: number;
 }
 
-export interface PolylineProgress {
+interface PolylineProgress {
   pointCount: number;
   head: Coordinate;
 }

@@ -9,7 +9,7 @@ import type { SimulatorDriver } from './simulator';
 
 const DEFAULT_NAMES = { vehicle: 'Family car', watch: 'Mila', pet: 'Pixel' };
 
-export type SimulatorOptions = Omit<SimulatorCreate, 'type'>;
+type SimulatorOptions = Omit<SimulatorCreate, 'type'>;
 export type CreateSimulator = <Type extends SimulatorType>(
   type: Type,
   options?: SimulatorOptions,

@@ -11,7 +11,7 @@ const TOKEN_KEY = 'keepsight.token';
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': APP_URL };
 
 /** A string is the whole path of an API request, without its query. A RegExp is searched for in that path. */
-export type ApiPath = string | RegExp;
+type ApiPath = string | RegExp;
 
 function matchesApiPath(url: URL, path: ApiPath): boolean {
   return url.origin === API_URL && (typeof path === 'string' ? url.pathname === path : path.test(url.pathname));
