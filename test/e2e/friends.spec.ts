@@ -1,5 +1,5 @@
 import { postText, typeAndSend } from './chatActions';
-import { befriendPets, createDiscoverablePet, createIsolatedLocation, shakeWatches } from './friendActions';
+import { befriendPets, createDiscoverablePet, createIsolatedLocation, shakeWatches } from './friend-actions';
 import { expect, test } from './support';
 
 /** Longer than one poll interval, after which a list shows another user's change. */

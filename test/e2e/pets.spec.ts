@@ -1,4 +1,4 @@
-import { choosePhoto, createCollar, recordComeHomeClip, sendCorrection, startRecording } from './petActions';
+import { choosePhoto, createCollar, recordComeHomeClip, sendCorrection, startRecording } from './pet-actions';
 import { expect, HOME, test } from './support';
 
 test('records the come-home call and plays it on the collar', async ({ page, app, account }) => {

@@ -10,7 +10,7 @@ import {
   shakeWatches,
   waitUntilNearby,
   type OwnedPet,
-} from '../e2e/friendActions';
+} from '../e2e/friend-actions';
 import { captureScreen, expect } from '../e2e/support';
 import type { Account } from '../e2e/support/account';
 

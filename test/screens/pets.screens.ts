@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { choosePhoto, createCollar, recordComeHomeClip, startRecording } from '../e2e/petActions';
+import { choosePhoto, createCollar, recordComeHomeClip, startRecording } from '../e2e/pet-actions';
 import { captureScreen, expect, HOME, type Account, type BoundDevice } from '../e2e/support';
 
 const AWAY = { lat: HOME.lat + 0.0018, lon: HOME.lon + 0.003 };
