@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/states';
-import { useIsOnline } from '@/stores/connectivity';
+import { BindButton } from '@/features/devices/BindButton';
 
 interface Props {
   hasDevices: boolean;
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function EmptyFeed({ hasDevices, isFiltered, onClearFilter }: Props): ReactNode {
-  const isOnline = useIsOnline();
   if (!hasDevices) {
     return (
       <EmptyState
@@ -20,7 +19,7 @@ export function EmptyFeed({ hasDevices, isFiltered, onClearFilter }: Props): Rea
         title="No alarms yet"
         message="Bind a tracker, a watch or a collar, and its alarms will appear here."
       >
-        <Button label="Bind a device" icon="add" isDisabled={!isOnline} onPress={() => router.push('/bind')} />
+        <BindButton />
       </EmptyState>
     );
   }

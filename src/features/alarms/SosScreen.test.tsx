@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { useConnectivityStore } from '@/stores/connectivity';
@@ -6,15 +6,12 @@ import { createAlarm, mockAlarmRoutes, NO_FIX } from '@test/alarmFactories';
 import { createDevice, createPosition } from '@test/factories';
 import { mockUnreachableServer } from '@test/mockApi';
 import { emitServerEvent, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
 
 const SOS = createAlarm({ id: 'sos-1', type: 'sos', deviceType: 'watch' });
 const devices = [createDevice({ type: 'watch', lastPosition: null })];
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function waitForAlertToClose(): Promise<void> {
   return waitFor(() => expect(screen.queryByText('Mila needs help')).not.toBeOnTheScreen());

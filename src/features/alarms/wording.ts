@@ -32,10 +32,10 @@ function describeSchoolLate({ deviceName: name, fixAt, fixFreshness }: Alarm, no
   if (fixFreshness === 'current' || fixFreshness === 'recent') {
     return { title: 'Not at school', message: `${name} had not arrived 15 minutes after school started.` };
   }
-  const sighting = fixAt ? `It was last seen ${formatMoment(fixAt, now)}.` : 'It has not sent a location yet.';
+  const lastFixText = fixAt ? `It was last seen ${formatMoment(fixAt, now)}.` : 'It has not sent a location yet.';
   return {
     title: 'No signal at school time',
-    message: `There is no signal from ${name}'s watch, so we can't confirm the arrival at school. ${sighting}`,
+    message: `There is no signal from ${name}'s watch, so we can't confirm the arrival at school. ${lastFixText}`,
   };
 }
 

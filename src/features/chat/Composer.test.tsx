@@ -14,16 +14,13 @@ import { createDevice } from '@test/factories';
 import { createFakeServices, FAKE_RECORDING } from '@test/fakes/services';
 import { mockError } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 async function renderChat(services = createFakeServices()) {
   mockThread();
   await renderApp('/devices/watch-1/chat', { devices: [createDevice({ type: 'watch' })], services });
   await screen.findByText('No messages yet');
   return services;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function sendText(text: string): Promise<void> {

@@ -5,15 +5,12 @@ import { createMessage, createMessageRange, createThread, createVoiceMessage, mo
 import { createDevice } from '@test/factories';
 import { mockError, mockRoute } from '@test/mockApi';
 import { emitServerEvent, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
 
 const CHAT_URL = '/devices/watch-1/chat';
 const devices = [createDevice({ type: 'watch' }), createDevice({ type: 'pet' })];
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 test('invites the first message in an empty thread', async () => {
   mockThread();

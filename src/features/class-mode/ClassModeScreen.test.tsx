@@ -6,6 +6,7 @@ import { createCommand, createDevice } from '@test/factories';
 import type { FakeServices } from '@test/fakes/services';
 import { mockError, mockRoute } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 import type { ClassSlot } from './queries';
 
@@ -22,10 +23,6 @@ const MORNING: ClassSlot = {
 function renderClassMode(slots: ClassSlot[], fields: Partial<Device> = {}): Promise<FakeServices> {
   mockRoute('get', API_PATH, slots);
   return renderApp('/devices/watch-1/class-mode', { devices: [createDevice({ type: 'watch', ...fields })] });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -4,12 +4,9 @@ import { mockCommands } from '@test/commandMocks';
 import { createCommand, createDevice } from '@test/factories';
 import { mockError, mockRoute } from '@test/mockApi';
 import { emitServerEvent, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 const PATH = '/devices/vehicle-1/commands';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function confirmDialog(title: string, label: string): Promise<void> {
   await screen.findByRole('heading', { name: title });

@@ -2,20 +2,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useUnits } from '@/api/profile';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { ListScreen, Screen } from '@/components/Screen';
 import { EmptyState, QueryView, Skeleton } from '@/components/states';
 import { SharingInbox } from '@/features/sharing/SharingInbox';
 import { useNow } from '@/lib/useNow';
 import { useIsOnline } from '@/stores/connectivity';
 
+import { BindButton } from './BindButton';
 import { DeviceCard } from './DeviceCard';
 import { OverviewMap } from './OverviewMap';
 import { useDevices } from './queries';
-
-function openBinding(): void {
-  router.push('/bind');
-}
 
 export function DeviceListScreen(): ReactNode {
   const query = useDevices();
@@ -23,7 +20,9 @@ export function DeviceListScreen(): ReactNode {
   const isOnline = useIsOnline();
   const now = useNow(10_000);
   const devices = query.data ?? [];
-  const action = <IconButton icon="add" label="Bind a new device" onPress={openBinding} isDisabled={!isOnline} />;
+  const action = (
+    <IconButton icon="add" label="Bind a new device" onPress={() => router.push('/bind')} isDisabled={!isOnline} />
+  );
 
   if (devices.length === 0) {
     return (
@@ -36,7 +35,7 @@ export function DeviceListScreen(): ReactNode {
               title="No devices yet"
               message="Bind a vehicle tracker, a child's watch or a pet collar to see where it is."
             >
-              <Button label="Bind a device" icon="add" onPress={openBinding} isDisabled={!isOnline} />
+              <BindButton />
             </EmptyState>
           )}
         </QueryView>

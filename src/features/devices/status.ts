@@ -27,7 +27,7 @@ export function describeMovement(status: Position['status'], deviceType: DeviceT
   return status === 'ignitionOff' ? 'Parked' : 'Stopped';
 }
 
-function describeLastSighting({ place }: Device, position: Position, now: number): string {
+function describeLastFix({ place }: Device, position: Position, now: number): string {
   const where = place && !place.leftAt ? ` at ${place.name},` : '';
   return `last seen${where} ${formatMoment(position.ts, now)}`;
 }
@@ -38,7 +38,7 @@ export function describeDevice(device: Device, units: Units, now: number): strin
   if (!position) return device.online ? 'Connected · waiting for GPS' : 'Offline · no location yet';
   if (!isPositionCurrent(device, now)) {
     const connection = device.gpsFixed === false ? 'No GPS signal' : 'Connected';
-    return `${device.online ? connection : 'Offline'} · ${describeLastSighting(device, position, now)}`;
+    return `${device.online ? connection : 'Offline'} · ${describeLastFix(device, position, now)}`;
   }
   if (type === 'vehicle' && position.status === 'moving') {
     return `Moving · ${formatQuantity(getSpeedQuantity(position.speedKmh, units))}`;

@@ -6,6 +6,7 @@ import { createDevice, createPosition, createUser } from '@test/factories';
 import { createFriendLink, createNearbyPet } from '@test/friendFactories';
 import { mockError, mockRoute } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 import type { FriendLink, NearbyPet, PetBlock } from './queries';
 
@@ -33,10 +34,6 @@ async function renderScreen(lists: Lists, fields: { user?: Partial<User>; device
     devices: [createDevice({ type: 'pet', ...fields.device })],
     user: createUser({ petDiscoverable: true, ...fields.user }),
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('turning on Discoverable shows the nearby pets', async () => {

@@ -5,6 +5,7 @@ import { mockCommands } from '@test/commandMocks';
 import { createCommand, createDevice, createUser } from '@test/factories';
 import { mockError, mockRoute } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 import type { PhoneEntry } from './queries';
 
@@ -18,10 +19,6 @@ function createEntries(count: number): PhoneEntry[] {
     number: `+49170123456${index}`,
     kind: 'authorized',
   }));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitEntry(label: string, number: string): Promise<void> {

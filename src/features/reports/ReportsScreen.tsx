@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { EmptyState, QueryView } from '@/components/states';
+import { BindButton } from '@/features/devices/BindButton';
 import { useDevices } from '@/features/devices/queries';
 import { ThemeProvider } from '@/theme';
 
@@ -31,7 +31,7 @@ export function ReportsScreen(): ReactNode {
             title="No reports yet"
             message="Bind a tracker, watch or collar to see its distance, alarms and battery day by day."
           >
-            <Button label="Bind a device" icon="add" onPress={() => router.navigate('/bind')} />
+            <BindButton />
           </EmptyState>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import { createDevice, createPosition } from '@test/factories';
 import { createSchoolGuard } from '@test/fenceFactories';
 import { mockError, mockRoute } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 import type { SchoolGuard } from './queries';
 
@@ -16,10 +17,6 @@ async function openGuard(guard: SchoolGuard | null, deviceFields: Partial<Device
   const save = mockRoute('put', PATH, guard ?? createSchoolGuard());
   const services = await renderApp(url, { devices: [createDevice({ type: 'watch', ...deviceFields })] });
   return { save, services };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function getSavedSettings(save: ReturnType<typeof mockRoute>) {

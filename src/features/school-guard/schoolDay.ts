@@ -79,8 +79,8 @@ function summarizeTrip({ today, start, end }: SchoolGuard, timeZone: string, now
     return createSummary('walk', 'accent', 'On the way to school', startMessage, 'On the way');
   if (clockTime >= start)
     return createSummary('time', 'textMuted', 'No arrival seen today', startMessage, 'No arrival seen');
-  const promise = "You get an alarm if there's no arrival 15 minutes after that.";
-  return createSummary('time', 'accent', `School starts at ${startText}`, promise, `Starts at ${startText}`);
+  const alarmNote = "You get an alarm if there's no arrival 15 minutes after that.";
+  return createSummary('time', 'accent', `School starts at ${startText}`, alarmNote, `Starts at ${startText}`);
 }
 
 export function summarizeSchoolDay(guard: SchoolGuard, timeZone: string, now: number): SchoolDaySummary {

@@ -2,28 +2,26 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Device } from '@/api/types';
-import { Button } from '@/components/Button';
 import { useCardStyle } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { ListScreen } from '@/components/Screen';
 import { EmptyState, QueryView } from '@/components/states';
+import { BindButton } from '@/features/devices/BindButton';
 import { DeviceAvatar } from '@/features/devices/DeviceAvatar';
 import { useDevices } from '@/features/devices/queries';
-import { useIsOnline } from '@/stores/connectivity';
 
 import { useSharingSummaries } from './queries';
 import { SharingInbox } from './SharingInbox';
 import { describeDeviceSharing } from './wording';
 
 function NoDevices(): ReactNode {
-  const isOnline = useIsOnline();
   return (
     <EmptyState
       icon="people"
       title="Nothing to share yet"
       message="Bind a device, then invite family to follow it too."
     >
-      <Button label="Bind a device" icon="add" isDisabled={!isOnline} onPress={() => router.push('/bind')} />
+      <BindButton />
     </EmptyState>
   );
 }
