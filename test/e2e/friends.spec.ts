@@ -1,4 +1,4 @@
-import { postText, typeAndSend } from './chatActions';
+import { postText, typeAndSend } from './chat-actions';
 import { befriendPets, createDiscoverablePet, createIsolatedLocation, shakeWatches } from './friend-actions';
 import { expect, test } from './support';
 

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 
-import { postText } from '../e2e/chatActions';
+import { postText } from '../e2e/chat-actions';
 import {
   befriendPets,
   createDiscoverablePet,
