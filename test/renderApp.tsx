@@ -1,7 +1,7 @@
+import { wrapSchedulersInAct } from './actScheduling';
 import './appMocks';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { useNetworkState } from 'expo-network';
@@ -40,8 +40,7 @@ interface Options {
 
 beforeAll(() => {
   apiServer.listen();
-  // TanStack Query notifies its observers from a timer, which is outside the `act` scope of any test step.
-  notifyManager.setNotifyFunction((notify) => act(notify));
+  wrapSchedulersInAct();
   // A pending garbage collection timer would keep Jest from exiting.
   const { queries, mutations } = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({

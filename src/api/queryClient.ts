@@ -6,6 +6,8 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { hasErrorCode } from './errors';
 
 export const POLL_INTERVAL_MS = 10_000;
+/** The `staleTime` of a query that mutations write to, so that the return from a form does not fetch it again. */
+export const WRITTEN_DATA_STALE_TIME_MS = 2000;
 const CACHE_FORMAT_VERSION = '1';
 
 /** Spread into the options of a query that is small and must open offline. */

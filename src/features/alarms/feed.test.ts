@@ -27,5 +27,5 @@ test.each([
 });
 
 test("lists only a collar's alarm types for a collar", () => {
-  expect(listAlarmTypes(['pet'])).toEqual(['fenceOut', 'fenceIn', 'lowBattery', 'deviceOffline']);
+  expect(listAlarmTypes(['pet'])).toEqual(['sos', 'fenceOut', 'fenceIn', 'lowBattery', 'deviceOffline']);
 });

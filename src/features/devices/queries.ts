@@ -9,7 +9,7 @@ import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
-import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
+import { queryClient, SAVED_OFFLINE, WRITTEN_DATA_STALE_TIME_MS } from '@/api/queryClient';
 import type { Device, Schemas } from '@/api/types';
 
 function removeDeviceQueries(deviceId: string): void {
@@ -27,7 +27,7 @@ export const devicesQuery = queryOptions({
     }
     return devices;
   },
-  staleTime: 2000,
+  staleTime: WRITTEN_DATA_STALE_TIME_MS,
   ...SAVED_OFFLINE,
 });
 

@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
-import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
+import { queryClient, SAVED_OFFLINE, WRITTEN_DATA_STALE_TIME_MS } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 
 export type SchoolGuard = Schemas['SchoolGuardRead'];
@@ -16,6 +16,7 @@ export function useSchoolGuard(deviceId: string): UseQueryResult<SchoolGuard | n
   return useQuery({
     queryKey: getGuardKey(deviceId),
     queryFn: () => fetchJson<SchoolGuard | null>(getGuardPath(deviceId)),
+    staleTime: WRITTEN_DATA_STALE_TIME_MS,
     subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
