@@ -23,10 +23,3 @@ jest.mock('@gorhom/bottom-sheet', () => {
     BottomSheetModal: FakeBottomSheetModal,
   };
 });
-jest.mock('@tanstack/query-async-storage-persister', () => {
-  const { createAsyncStoragePersister } = jest.requireActual('@tanstack/query-async-storage-persister');
-  // A throttled write of one test would otherwise land in the next.
-  return {
-    createAsyncStoragePersister: (options: object) => createAsyncStoragePersister({ ...options, throttleTime: 0 }),
-  };
-});

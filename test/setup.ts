@@ -11,3 +11,10 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
   getLocales: () => [{ regionCode: 'DE' }],
 }));
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const { createAsyncStoragePersister } = jest.requireActual('@tanstack/query-async-storage-persister');
+  // A throttled write of one test would otherwise land in the next, or keep the worker alive.
+  return {
+    createAsyncStoragePersister: (options: object) => createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
