@@ -2,7 +2,7 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { useIsFocused } from 'expo-router';
 
 import { api, fetchJson } from '@/api/client';
-import { queryClient, SAVED_OFFLINE } from '@/api/queryClient';
+import { queryClient, SAVED_OFFLINE, WRITTEN_DATA_STALE_TIME_MS } from '@/api/queryClient';
 import type { Device, Schemas } from '@/api/types';
 import { devicesQuery } from '@/features/devices/queries';
 import { useServices } from '@/services/ServicesProvider';
@@ -35,6 +35,7 @@ export function usePetProfile(deviceId: string): UseQueryResult<PetProfile> {
   return useQuery({
     queryKey: petKeys.profile(deviceId),
     queryFn: () => fetchJson<PetProfile>(`/devices/${deviceId}/pet-profile`),
+    staleTime: WRITTEN_DATA_STALE_TIME_MS,
     subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
@@ -67,6 +68,7 @@ export function useComeHomeClip(deviceId: string): UseQueryResult<ComeHomeClip |
   return useQuery({
     queryKey: petKeys.comeHomeClip(deviceId),
     queryFn: () => fetchJson<ComeHomeClip | null>(`/devices/${deviceId}/come-home-clip`),
+    staleTime: WRITTEN_DATA_STALE_TIME_MS,
     subscribed: useIsFocused(),
     ...SAVED_OFFLINE,
   });
