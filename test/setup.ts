@@ -13,8 +13,11 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('@tanstack/query-async-storage-persister', () => {
   const { createAsyncStoragePersister } = jest.requireActual('@tanstack/query-async-storage-persister');
-  // A throttled write of one test would otherwise land in the next, or keep the worker alive.
+  // The throttle would move a write into the next test, and would wait for hours after a test has set the clock back.
   return {
-    createAsyncStoragePersister: (options: object) => createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+    createAsyncStoragePersister: (options: { storage: Storage; key: string }) => ({
+      ...createAsyncStoragePersister(options),
+      persistClient: async (client: unknown) => options.storage.setItem(options.key, JSON.stringify(client)),
+    }),
   };
 });
