@@ -43,6 +43,7 @@ class DeviceState(Base):
     external_power: Mapped[bool | None]
 
     fix_at: Mapped[datetime | None]
+    fix_received_at: Mapped[datetime | None]
     is_fix_time_estimated: Mapped[bool] = mapped_column(default=False)
     lat: Mapped[float | None]
     lon: Mapped[float | None]

@@ -82,7 +82,7 @@ def _apply_telemetry(
         telemetry = replace(telemetry, gps_fixed=False)
     _apply_status(changes, device, received_at, telemetry)
     if accepted:
-        _apply_fix(changes, device, accepted)
+        _apply_fix(changes, device, received_at, accepted)
     if telemetry.alarm_types:
         _raise_alarms(session, device, received_at, telemetry, accepted)
 
@@ -121,7 +121,7 @@ def _apply_status(changes: BatchChanges, device: ReportingDevice, received_at: d
             changes.status_changed_device_ids.add(state.device_id)
 
 
-def _apply_fix(changes: BatchChanges, device: ReportingDevice, accepted: AcceptedFix) -> None:
+def _apply_fix(changes: BatchChanges, device: ReportingDevice, received_at: datetime, accepted: AcceptedFix) -> None:
     state, fix = device.state, accepted.fix
     is_latest = is_latest_fix(accepted, latest_ts=state.fix_at, is_latest_time_estimated=state.is_fix_time_estimated)
     ignition_on = state.ignition_on if fix.ignition_on is None else fix.ignition_on
@@ -143,6 +143,7 @@ def _apply_fix(changes: BatchChanges, device: ReportingDevice, accepted: Accepte
     if is_latest:
         changes.latest_positions[device] = row
         state.fix_at, state.is_fix_time_estimated = accepted.ts, accepted.is_time_estimated
+        state.fix_received_at = received_at
         state.lat, state.lon, state.accuracy_m, state.source = fix.lat, fix.lon, fix.accuracy_m, fix.source
         state.speed_kmh, state.heading, state.status = fix.speed_kmh, fix.heading, status
 

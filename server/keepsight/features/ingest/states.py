@@ -29,6 +29,7 @@ class StateRow:
     fuel_cut: bool | None
     external_power: bool | None
     fix_at: datetime | None
+    fix_received_at: datetime | None
     is_fix_time_estimated: bool
     lat: float | None
     lon: float | None

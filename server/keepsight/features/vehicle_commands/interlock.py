@@ -23,12 +23,12 @@ def get_cut_hold_reason(state: DeviceState, *, connected_at: datetime, now: date
 
 def _is_fix_fresh(state: DeviceState, now: datetime) -> bool:
     # A fix that was stored at its time of receipt may be a buffered one of any age.
-    if state.fix_at is None or state.is_fix_time_estimated:
+    if state.fix_at is None or state.fix_received_at is None or state.is_fix_time_estimated:
         return False
-    # A fix cannot be newer than the last frame. One that claims so comes from a clock that runs ahead.
-    if state.fix_at > state.last_seen_at + MAX_CLOCK_LEAD:
+    # A fix cannot be newer than its receipt. One that claims so comes from a clock that runs ahead.
+    if state.fix_at > state.fix_received_at + MAX_CLOCK_LEAD:
         return False
-    return now - min(state.fix_at, state.last_seen_at) < MAX_FIX_AGE
+    return now - min(state.fix_at, state.fix_received_at) < MAX_FIX_AGE
 
 
 def _is_parked(state: DeviceState, connected_at: datetime) -> bool:

@@ -75,6 +75,15 @@ def test_fix_from_a_fast_clock_does_not_become_fresh_later(owner, vehicle, clock
     assert try_cut(owner, vehicle) == ("queued", "awaitingFix")
 
 
+def test_heartbeat_does_not_make_a_fix_from_a_fast_clock_fresh(owner, vehicle, clock):
+    report_telemetry(vehicle, fix=create_fix(HOME, ts=clock.now + timedelta(seconds=50)))
+    clock.advance(seconds=60)
+
+    report_telemetry(vehicle, ignition_on=True)
+
+    assert try_cut(owner, vehicle) == ("queued", "awaitingFix")
+
+
 def test_cell_fix_does_not_prove_a_low_speed(owner, vehicle):
     report_telemetry(vehicle, fix=create_fix(HOME, source=PositionSource.LBS))
 
