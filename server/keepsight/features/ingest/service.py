@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -31,6 +31,8 @@ from keepsight.jobs.queue import enqueue_job
 from keepsight.metrics import DROPPED_FIXES
 
 CHECK_FIXES_JOB = "check_fixes"
+MIN_FIX_INTERVAL = timedelta(milliseconds=1)
+"""The resolution of a position id."""
 STATUS_FIELDS = ("battery", "signal", "gps_fixed", "ignition_on", "armed", "fuel_cut", "external_power")
 
 
@@ -124,6 +126,9 @@ def _apply_status(changes: BatchChanges, device: ReportingDevice, received_at: d
 def _apply_fix(changes: BatchChanges, device: ReportingDevice, received_at: datetime, accepted: AcceptedFix) -> None:
     state, fix = device.state, accepted.fix
     is_latest = is_latest_fix(accepted, latest_ts=state.fix_at, is_latest_time_estimated=state.is_fix_time_estimated)
+    if is_latest and state.fix_at and accepted.ts <= state.fix_at:
+        # The fix check's cursor can already be at the estimated `fix_at`, and it never moves back.
+        accepted = AcceptedFix(fix, state.fix_at + MIN_FIX_INTERVAL, is_time_estimated=True)
     ignition_on = state.ignition_on if fix.ignition_on is None else fix.ignition_on
     status = get_movement_status(speed_kmh=fix.speed_kmh, ignition_on=ignition_on, device_type=device.type)
     row = PositionRow(

@@ -26,6 +26,15 @@ def test_two_outside_fixes_raise_one_exit_alarm(owner, vehicle, clock):
     assert list_alarm_types(vehicle) == ["fenceOut"]
 
 
+def test_fix_dated_before_the_receipt_of_a_future_dated_one_is_checked(owner, vehicle, clock):
+    create_fence(owner, vehicle)
+    report_fixes(vehicle, [create_fix(OUT, ts=datetime(2033, 1, 1, tzinfo=UTC))])
+
+    report_fixes(vehicle, [create_fix(OUT, ts=clock.now - timedelta(seconds=2))])
+
+    assert list_alarm_types(vehicle) == ["fenceOut"]
+
+
 def test_exit_alarm_is_pushed_to_the_owner(owner, vehicle, clock, outbox):
     """Acceptance check 4."""
     create_fence(owner, vehicle)
