@@ -66,7 +66,9 @@ def record_command_result(session: Session, result: CommandResult) -> None:
     for command in lock_commands(session, Command.id == result.command_id, Command.state.in_(awaiting_states)):
         command.reply_text = result.reply_text
         if command.device_id is None:
-            session.delete(command)
+            # A refused reset stays `sent`, so the next connection repeats it. The fuel may still be cut.
+            if result.outcome is Outcome.DONE:
+                session.delete(command)
         elif result.outcome is Outcome.DEFERRED:
             command.hold_reason = HoldReason.DEFERRED_BY_DEVICE
             COMMAND_HANDLERS[command.kind].handle_deferral(session, session.get_one(Device, command.device_id), command)

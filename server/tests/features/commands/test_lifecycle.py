@@ -1,3 +1,5 @@
+import pytest
+
 from keepsight.features.commands.instructions import Outcome, Reset, Restart
 from keepsight.features.commands.models import CommandError
 from keepsight.features.devices.models import DeviceType
@@ -183,3 +185,13 @@ def test_unanswered_reset_is_sent_again_after_a_reconnect(owner, vehicle, clock)
     reconnect_device(vehicle)
 
     assert acknowledge_commands(vehicle) == [Reset(DeviceType.VEHICLE)]
+
+
+@pytest.mark.parametrize(("outcome", "expected"), [(Outcome.FAILED, [Reset(DeviceType.VEHICLE)]), (Outcome.DONE, [])])
+def test_answered_reset_is_sent_again_only_if_it_was_refused(owner, vehicle, outcome, expected):
+    owner.delete(f"/devices/{vehicle.id}")
+    answer_command(claim_command(vehicle), outcome)
+
+    reconnect_device(vehicle)
+
+    assert acknowledge_commands(vehicle) == expected
