@@ -11,8 +11,12 @@ from keepsight.features.alarms.models import Alarm, AlarmType
 from keepsight.features.devices.models import Device
 from keepsight.signals import Signal
 
-OVERSPEED_REPEAT_INTERVAL = timedelta(minutes=10)
-DEVICE_ALARM_REPEAT_INTERVAL = timedelta(seconds=60)
+DEFAULT_REPEAT_INTERVAL = timedelta(seconds=60)
+REPEAT_INTERVALS = {
+    AlarmType.OVERSPEED: timedelta(minutes=10),
+    # Some firmware sets this bit in every report until the battery is charged.
+    AlarmType.LOW_BATTERY: timedelta(hours=1),
+}
 
 alarm_raised = Signal[Alarm]()
 
@@ -57,7 +61,7 @@ def raise_alarm(
 
 def is_repeated_alarm(session: Session, *, device: Device, alarm_type: AlarmType) -> bool:
     """Return whether `device` raised `alarm_type` so recently that another report is the same alarm."""
-    interval = OVERSPEED_REPEAT_INTERVAL if alarm_type is AlarmType.OVERSPEED else DEVICE_ALARM_REPEAT_INTERVAL
+    interval = REPEAT_INTERVALS.get(alarm_type, DEFAULT_REPEAT_INTERVAL)
     recent_alarms = select(Alarm.id).where(
         Alarm.device_id == device.id, Alarm.type == alarm_type, Alarm.created_at > get_current_time() - interval
     )

@@ -108,6 +108,16 @@ def test_alarm_repeated_within_60_s_is_one_alarm(owner, vehicle, clock, delay_s,
     assert len(list_alarms(owner)) == alarm_count
 
 
+@pytest.mark.parametrize(("delay_min", "alarm_count"), [(59, 1), (60, 2)])
+def test_low_battery_repeated_within_an_hour_is_one_alarm(owner, watch, clock, delay_min, alarm_count):
+    report_telemetry(watch, alarm_types=(AlarmType.LOW_BATTERY,))
+    clock.advance(minutes=delay_min)
+
+    report_telemetry(watch, alarm_types=(AlarmType.LOW_BATTERY,))
+
+    assert len(list_alarms(owner)) == alarm_count
+
+
 @pytest.mark.parametrize(
     ("speed_kmh", "ignition_on", "status"), [(30, False, "moving"), (0, False, "ignitionOff"), (2, True, "stopped")]
 )
