@@ -10,7 +10,7 @@ import { convertFromKm, getDistanceQuantity, getSpeedQuantity, type Quantity, ty
 import type { ReportRange } from './ranges';
 
 export type Report = Schemas['ReportRead'];
-export type PeriodStat = Omit<Schemas['DailyStatRead'], 'date'>;
+export type PeriodStat = Omit<Schemas['DailyStatRead'], 'deviceId' | 'date'>;
 
 const HOURS_PER_AXIS_LABEL = 6;
 const DAYS_PER_AXIS_LABEL = 7;

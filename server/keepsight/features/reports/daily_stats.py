@@ -46,7 +46,7 @@ def store_daily_stats(session: Session, *, device: Device, analyses: Sequence[Da
     for analysis in analyses:
         if count_day_inputs(session, device=device, day=analysis.stat.date) == analysis.input_count:
             values = {**dict(analysis.stat), "input_count": analysis.input_count}
-            statement = insert(DailyStat).values(device_id=device.id, **values)
+            statement = insert(DailyStat).values(values)
             session.execute(statement.on_conflict_do_update(index_elements=["device_id", "date"], set_=values))
             stored_dates.add(analysis.stat.date)
     # A cleared date no longer points to its neighbors, so the changed ones become stale themselves.

@@ -1,5 +1,6 @@
 import datetime
 from enum import StrEnum
+from uuid import UUID
 
 from pydantic import Field
 
@@ -22,6 +23,7 @@ class PeriodStat(ApiModel):
 
 
 class DailyStatRead(PeriodStat):
+    device_id: UUID
     date: datetime.date
 
 

@@ -46,7 +46,14 @@ def _load_daily_stats(session: Session, device: Device, dates: Sequence[date]) -
     stats = []
     for day, alarm_count, min_battery in zip(dates, alarm_counts, min_batteries, strict=True):
         stat = stored_stats.get(day) or DailyStatRead(
-            date=day, distance_km=0, drive_min=0, max_speed=0, alarm_count=0, min_battery=min_battery, trip_count=0
+            device_id=device.id,
+            date=day,
+            distance_km=0,
+            drive_min=0,
+            max_speed=0,
+            alarm_count=0,
+            min_battery=min_battery,
+            trip_count=0,
         )
         # An alarm does not make its day stale, and a row can outlive the alarms that it counted.
         stat.alarm_count = max(stat.alarm_count, alarm_count)

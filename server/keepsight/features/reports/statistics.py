@@ -38,7 +38,7 @@ def analyze_day(session: Session, *, device: Device, day: date) -> DayAnalysis:
     fixes = load_fixes(session, device_id=device.id, start=start, end=end)
     track = build_track(fixes)
     [stat] = _compute_stats(session, device, track, [start, end])
-    return DayAnalysis(DailyStatRead(date=day, **dict(stat)), track, len(fixes) + reading_count)
+    return DayAnalysis(DailyStatRead(device_id=device.id, date=day, **dict(stat)), track, len(fixes) + reading_count)
 
 
 def compute_hourly_stats(session: Session, *, device: Device, analysis: DayAnalysis) -> list[HourlyStatRead]:

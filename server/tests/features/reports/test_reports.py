@@ -42,6 +42,7 @@ def test_fix_on_the_next_day_leaves_a_stored_row_as_it_is(owner, vehicle):
 
     assert get_report(owner, vehicle, "day", "2027-01-10").json()["dailyStats"] == [
         {
+            "deviceId": str(vehicle.id),
             "date": "2027-01-10",
             "distanceKm": 6,
             "driveMin": 30,
