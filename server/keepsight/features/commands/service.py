@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ARRAY, Text, delete, func, literal, select
 from sqlalchemy.orm import Session
 
 from keepsight.clock import get_current_time
@@ -60,12 +59,18 @@ def list_pending_commands(session: Session, *, sender: User) -> Sequence[Command
 
 
 def build_command_summary(session: Session, *, device: Device) -> CommandSummaryRead:
-    latest_commands = session.scalars(
-        select(Command)
-        .ext(distinct_on(Command.kind))
-        .where(Command.device_id == device.id, ~Command.is_fix_request)
-        .order_by(Command.kind, Command.sequence.desc())
+    # One index lookup per kind, because the history gains a command with every chat message.
+    kinds = func.unnest(literal(list(CommandKind), ARRAY(Text))).table_valued("kind").render_derived()
+    latest_id = (
+        select(Command.id)
+        .where(Command.device_id == device.id, Command.kind == kinds.c.kind, ~Command.is_fix_request)
+        .order_by(Command.sequence.desc())
+        .limit(1)
+        .correlate(kinds)
+        .scalar_subquery()
     )
+    latest_ids = select(latest_id).select_from(kinds)
+    latest_commands = session.scalars(select(Command).where(Command.id.in_(latest_ids)).order_by(Command.kind))
     return CommandSummaryRead(
         latest_commands=[build_command_read(command) for command in latest_commands],
         confirmed_interval_s=find_confirmed_interval_s(session, device=device),
