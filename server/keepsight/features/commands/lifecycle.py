@@ -92,6 +92,11 @@ def set_command_state(
         publish_command(session, command)
 
 
+def requeue_command(command: Command) -> None:
+    """Unlike a new command, `command` keeps its `sequence`, and so stays ahead of later ones."""
+    command.state, command.expires_at = CommandState.QUEUED, get_current_time() + ACK_TIMEOUT
+
+
 def fail_queued_commands(session: Session, *, device: Device, kind: CommandKind, error: CommandError) -> None:
     conditions = (Command.device_id == device.id, Command.kind == kind, Command.state == CommandState.QUEUED)
     for command in lock_commands(session, *conditions):

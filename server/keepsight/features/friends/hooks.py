@@ -5,11 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from keepsight.clock import get_current_time
 from keepsight.database import equals_any
 from keepsight.features.commands.handlers import CommandHandler, register_command
 from keepsight.features.commands.instructions import AddFriend, RefuseFriend, RemoveFriend, ShowText
-from keepsight.features.commands.lifecycle import ACK_TIMEOUT, lock_commands, publish_command
+from keepsight.features.commands.lifecycle import lock_commands, publish_command, requeue_command
 from keepsight.features.commands.models import Command, CommandKind, CommandState
 from keepsight.features.devices.capabilities import get_capabilities
 from keepsight.features.devices.models import Device, DeviceType
@@ -52,7 +51,7 @@ class FriendListHandler(CommandHandler):
 
     def handle_state_change(self, session: Session, device: Device, command: Command) -> None:
         if command.state is CommandState.EXPIRED and command.sent_at is None and device.online:
-            _requeue_command(command)
+            requeue_command(command)
 
 
 @units_connected.connect
@@ -64,7 +63,7 @@ def resume_friend_list_changes(session: Session, unit_ids: Sequence[str]) -> Non
         Command.state == CommandState.EXPIRED,
         Command.sent_at.is_(None),
     ):
-        _requeue_command(command)
+        requeue_command(command)
         publish_command(session, command)
 
 
@@ -104,7 +103,3 @@ class RelayFriendTextHandler(CommandHandler):
     def handle_state_change(self, session: Session, device: Device, command: Command) -> None:
         # The command is sent at most once, so the text is not needed after it has left the queue.
         command.params = {}
-
-
-def _requeue_command(command: Command) -> None:
-    command.state, command.expires_at = CommandState.QUEUED, get_current_time() + ACK_TIMEOUT

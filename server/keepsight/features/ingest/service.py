@@ -4,12 +4,12 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from keepsight.clock import get_local_date
 from keepsight.features.alarms.raising import AlarmLocation, is_repeated_alarm, raise_alarm
 from keepsight.features.devices.access import reload_devices
 from keepsight.features.devices.status import publish_device_statuses
@@ -154,7 +154,7 @@ def _apply_fix(changes: BatchChanges, device: ReportingDevice, received_at: date
 
 
 def _mark_stats_stale(device: ReportingDevice, ts: datetime) -> None:
-    local_date = ts.astimezone(ZoneInfo(device.time_zone)).date()
+    local_date = get_local_date(ts, device.time_zone)
     if local_date not in device.state.stale_stat_dates:
         device.state.stale_stat_dates.append(local_date)
 

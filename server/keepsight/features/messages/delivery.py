@@ -10,9 +10,13 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from keepsight.clock import get_current_time
 from keepsight.database import equals_any
-from keepsight.features.commands.lifecycle import ACK_TIMEOUT, lock_commands, publish_command, queue_command
+from keepsight.features.commands.lifecycle import (
+    lock_commands,
+    publish_command,
+    queue_command,
+    requeue_command,
+)
 from keepsight.features.commands.models import Command, CommandKind, CommandState
 from keepsight.features.devices.models import Device, DeviceType
 from keepsight.features.events.service import Event, publish_user_event
@@ -47,7 +51,7 @@ def find_command_message(session: Session, command: Command) -> Message | None:
 def apply_command_state(session: Session, *, device: Device, command: Command) -> None:
     if command.state is CommandState.EXPIRED and command.sent_at is None and device.type is DeviceType.WATCH:
         if device.online:
-            _requeue_command(command)
+            requeue_command(command)
     elif command.state in FINAL_MESSAGE_STATES and (message := find_command_message(session, command)):
         message.state = FINAL_MESSAGE_STATES[command.state]
         publish_message_event(session, thread=session.get_one(Thread, message.thread_id), message=message)
@@ -62,10 +66,5 @@ def resume_deliveries(session: Session, unit_ids: Sequence[str]) -> None:
         .where(equals_any(Device.unit_id, unit_ids), Message.state == MessageState.SENT)
     )
     for command in lock_commands(session, Command.id.in_(waiting_command_ids), Command.state == CommandState.EXPIRED):
-        _requeue_command(command)
+        requeue_command(command)
         publish_command(session, command)
-
-
-def _requeue_command(command: Command) -> None:
-    # Unlike a new command, this one keeps its `sequence`, and so stays ahead of later messages.
-    command.state, command.expires_at = CommandState.QUEUED, get_current_time() + ACK_TIMEOUT

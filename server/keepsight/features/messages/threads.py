@@ -34,10 +34,6 @@ def create_pet_friend_thread(session: Session, *, device_ids: tuple[UUID, UUID])
     return session.scalars(select(Thread).where(_connects_devices(device_ids))).one()
 
 
-def find_pet_friend_thread(session: Session, *, device_ids: tuple[UUID, UUID]) -> Thread | None:
-    return session.scalar(select(Thread).where(_connects_devices(device_ids)))
-
-
 def delete_pet_friend_thread(session: Session, *, device_ids: tuple[UUID, UUID]) -> None:
     """Delete the thread with its messages and files. An absent thread is not an error."""
     _delete_threads(session, _connects_devices(device_ids))

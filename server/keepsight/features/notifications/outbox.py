@@ -91,10 +91,9 @@ def _should_send(session: Session, notification: AlarmNotification, user: User) 
 def _send_notification(session: Session, notification: AlarmNotification, user: User) -> None:
     """Use the e-mail address first. With a phone number as well, retries alternate between the two."""
     device = session.get_one(Device, notification.device_id)
-    addresses = [address for address in (user.email, user.phone) if address]
     try:
         message = compose_alarm_message(notification.alarm, device)
-        address = addresses[notification.failure_count % len(addresses)]
+        address = user.addresses[notification.failure_count % len(user.addresses)]
         send_to_address(address, subject=message.subject, text=message.text)
     except Exception as error:
         # An uncaught error would leave this row at the head of the queue and block every later one.

@@ -11,13 +11,13 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from keepsight.clock import get_current_time
+from keepsight.clock import get_current_time, get_local_date
 from keepsight.database import equals_any
 from keepsight.features.devices.models import Device, DeviceState
 from keepsight.features.playback.loading import CONTEXT_MARGIN
 from keepsight.features.positions.models import RETENTION, Position
 from keepsight.features.reports.models import DailyStat
-from keepsight.features.reports.periods import ONE_DAY, get_local_date, list_dates
+from keepsight.features.reports.periods import ONE_DAY, list_dates
 from keepsight.features.reports.statistics import DayAnalysis, count_day_inputs
 
 

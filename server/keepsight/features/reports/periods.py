@@ -10,10 +10,6 @@ ONE_DAY = timedelta(days=1)
 ONE_HOUR = timedelta(hours=1)
 
 
-def get_local_date(ts: datetime, time_zone: str) -> date:
-    return ts.astimezone(ZoneInfo(time_zone)).date()
-
-
 def get_day_start(day: date, time_zone: str) -> datetime:
     return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 

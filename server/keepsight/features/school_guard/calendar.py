@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum
 from zoneinfo import ZoneInfo
 
+from keepsight.clock import get_local_date
 from keepsight.features.school_guard.models import SchoolGuard
 
 LATE_GRACE_PERIOD = timedelta(minutes=15)
@@ -32,10 +33,6 @@ def get_day_kind(guard: SchoolGuard, day: date) -> SchoolDayKind:
 
 def is_school_day(guard: SchoolGuard, day: date) -> bool:
     return get_day_kind(guard, day) is SchoolDayKind.SCHOOL_DAY
-
-
-def get_local_date(ts: datetime, time_zone: str) -> date:
-    return ts.astimezone(ZoneInfo(time_zone)).date()
 
 
 def convert_to_utc(day: date, clock_time: str, time_zone: str) -> datetime:

@@ -6,12 +6,13 @@ from datetime import date
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from keepsight.clock import get_local_date
 from keepsight.database import equals_any
 from keepsight.features.alarms.models import AlarmType
 from keepsight.features.monitoring.findings import DetectedAlarm, Findings
 from keepsight.features.monitoring.fixes import MonitoredDevice, StoredFix
 from keepsight.features.monitoring.presence import KNOWN_INSIDE_STATES, Presence, advance_presence, classify_fix
-from keepsight.features.school_guard.calendar import convert_to_utc, get_local_date, is_school_day
+from keepsight.features.school_guard.calendar import convert_to_utc, is_school_day
 from keepsight.features.school_guard.models import SCHOOL_NAME, SchoolGuard
 from keepsight.geometry import compute_distance_m
 

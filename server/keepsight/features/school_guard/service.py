@@ -5,7 +5,7 @@ from datetime import date
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from keepsight.clock import get_current_time
+from keepsight.clock import get_current_time, get_local_date
 from keepsight.errors import InvalidInputError
 from keepsight.features.devices.capabilities import require_device_type
 from keepsight.features.devices.models import Device, DeviceType
@@ -13,7 +13,7 @@ from keepsight.features.monitoring.fixes import load_recent_checked_fixes
 from keepsight.features.monitoring.places import refresh_places
 from keepsight.features.monitoring.presence import Presence
 from keepsight.features.monitoring.service import synchronize_monitors
-from keepsight.features.school_guard.calendar import get_day_kind, get_local_date, is_school_day
+from keepsight.features.school_guard.calendar import get_day_kind, is_school_day
 from keepsight.features.school_guard.check import apply_fix, reset_progress
 from keepsight.features.school_guard.models import SchoolGuard
 from keepsight.features.school_guard.schemas import SchoolDayRead, SchoolGuardRead, SchoolGuardWrite
