@@ -52,7 +52,12 @@ export const EMPTY_STAT = { distanceKm: 0, driveMin: 0, maxSpeed: 0, alarmCount:
 export function createReport(firstDate: string, days: Partial<Report['dailyStats'][number]>[]): Report {
   const getDate = (index: number) => new Date(Date.parse(firstDate) + index * 86_400_000).toISOString().slice(0, 10);
   return {
-    dailyStats: days.map((fields, index) => ({ deviceId: 'vehicle-1', date: getDate(index), ...EMPTY_STAT, ...fields })),
+    dailyStats: days.map((fields, index) => ({
+      deviceId: 'vehicle-1',
+      date: getDate(index),
+      ...EMPTY_STAT,
+      ...fields,
+    })),
     hourlyStats: null,
   };
 }

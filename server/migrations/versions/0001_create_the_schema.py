@@ -371,6 +371,7 @@ def upgrade() -> None:
         sa.Column("fuel_cut", sa.Boolean(), nullable=True),
         sa.Column("external_power", sa.Boolean(), nullable=True),
         sa.Column("fix_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fix_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_fix_time_estimated", sa.Boolean(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lon", sa.Double(), nullable=True),
