@@ -9,8 +9,8 @@ import { devicesQuery } from './queries';
 
 const MOVING_POSITION = createPosition({ status: 'moving', speedKmh: 48 });
 
-test('writes a burst of events to the device list once', async () => {
-  const devices = [createDevice({ id: 'vehicle-1' }), createDevice({ id: 'vehicle-2' })];
+test('writes the first event of a burst at once, and the others together', async () => {
+  const devices = ['vehicle-1', 'vehicle-2', 'vehicle-3'].map((id) => createDevice({ id }));
   await renderApp('/', { devices });
   await screen.findAllByText('Stopped');
   const getUpdateCount = () => queryClient.getQueryState(devicesQuery.queryKey)?.dataUpdateCount ?? 0;
@@ -18,8 +18,8 @@ test('writes a burst of events to the device list once', async () => {
 
   for (const { id } of devices) emitServerEvent({ type: 'position', deviceId: id, payload: MOVING_POSITION });
 
-  await waitFor(() => expect(screen.getAllByText('Moving · 48 km/h')).toHaveLength(2));
-  expect(getUpdateCount() - initialCount).toBe(1);
+  await waitFor(() => expect(screen.getAllByText('Moving · 48 km/h')).toHaveLength(3));
+  expect(getUpdateCount() - initialCount).toBe(2);
 });
 
 test('polls the device list when events have postponed the poll for 10 s', async () => {

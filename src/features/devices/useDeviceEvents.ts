@@ -7,7 +7,7 @@ import type { Device } from '@/api/types';
 
 import { devicesQuery } from './queries';
 
-const BATCH_INTERVAL_MS = 250;
+const BATCH_INTERVAL_MS = 100;
 
 function applyChanges(changesById: Map<string, Partial<Device>>): void {
   const { queryKey } = devicesQuery;
@@ -24,19 +24,23 @@ function applyChanges(changesById: Map<string, Partial<Device>>): void {
   }
 }
 
-/** Applies `position` and `device` events to the device list in batches, which bounds the render rate of a fleet. */
+/** Applies `position` and `device` events to the device list at once, but at most every BATCH_INTERVAL_MS. */
 export function useDeviceEvents(): void {
   useEffect(() => {
     const changesById = new Map<string, Partial<Device>>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
+    function flushChanges(): void {
+      timer = undefined;
+      if (changesById.size === 0) return;
+      applyChanges(changesById);
+      changesById.clear();
+      timer = setTimeout(flushChanges, BATCH_INTERVAL_MS);
+    }
+
     function queueChanges(changes: Partial<Device>, deviceId: string): void {
       changesById.set(deviceId, { ...changesById.get(deviceId), ...changes });
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        applyChanges(changesById);
-        changesById.clear();
-      }, BATCH_INTERVAL_MS);
+      if (timer === undefined) flushChanges();
     }
 
     const removeStatusListener = addServerEventListener('device', queueChanges);
