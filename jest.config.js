@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   '@gorhom',
+  '@formatjs',
   'gifted-charts-core',
   'rettime',
   'until-async',

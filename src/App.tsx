@@ -1,3 +1,5 @@
+import '@/lib/intlPolyfills';
+
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
