@@ -15,6 +15,8 @@ MAX_JSON_BODY_BYTES = 64 * 1024
 """The default. An upload route sets its own `max_body_size`."""
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_S = 5
+KEEP_ALIVE_TIMEOUT_S = 75
+"""Longer than the app's poll interval and a proxy's usual idle timeout, so that no request meets a closing socket."""
 
 
 @asynccontextmanager
@@ -52,5 +54,6 @@ def run_api(app: FastAPI) -> None:
         access_log=False,
         server_header=False,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
     )
