@@ -32,6 +32,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.ts' },
     { name: 'screens', testDir: 'test/screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.bench.ts', fullyParallel: false },
   ],
   webServer: webServers,
   globalSetup: './test/e2e/support/build-bundle.ts',

@@ -24,12 +24,15 @@ export interface BannerProps {
 
 export function Banner({ tone = 'accent', icon, title, message, action }: BannerProps): ReactNode {
   const styles = useStyles();
-  const color = useTheme().colors[tone];
+  const { colors, scheme } = useTheme();
+  const color = colors[tone];
+  // The light theme's dark tones turn gray as a tint.
+  const backgroundColor = scheme === 'dark' ? applyOpacity(color, 0.08) : colors.surface;
   return (
     <View
       testID="banner"
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { borderColor: applyOpacity(color, 0.35), backgroundColor: applyOpacity(color, 0.08) }]}
+      style={[styles.banner, { borderColor: applyOpacity(color, 0.45), backgroundColor }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
       <View style={styles.texts}>

@@ -89,7 +89,7 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.button,
   },

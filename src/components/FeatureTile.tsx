@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -21,14 +21,17 @@ interface Props {
   opensTab?: boolean;
 }
 
-/** Half a row of a wrapping container. */
+const MIN_WIDTH_AT_DEFAULT_TEXT_SIZE = 150;
+
+/** Half a row of a wrapping container, or a whole one where large text would break its title. */
 export function FeatureTile({ icon, title, subtitle, isHighlighted, href, opensTab }: Props): ReactNode {
   const cardStyle = useCardStyle();
+  const minWidth = MIN_WIDTH_AT_DEFAULT_TEXT_SIZE * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
       onPress={() => (opensTab ? router.dismissTo(href) : router.navigate(href))}
-      style={[cardStyle, styles.tile]}
+      style={[cardStyle, styles.tile, { minWidth }]}
     >
       <IconTile name={icon} size={36} />
       <View style={styles.texts}>

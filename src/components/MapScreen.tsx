@@ -86,6 +86,6 @@ const useStyles = defineStyles((colors) => ({
     overflow: 'hidden',
   },
   fittedPanel: { maxHeight: '62%' },
-  panelContent: { gap: space.md, padding: GUTTER },
-  footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  panelContent: { gap: space.md, padding: GUTTER, paddingBottom: space.md },
+  footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm, paddingBottom: space.lg },
 }));

@@ -1,15 +1,13 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { ScrollView, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { defineStyles, GUTTER, space } from '@/theme';
 
-import { BackButton, HEADER_HEIGHT, HeaderBar, ScreenFrame } from './ScreenFrame';
+import { CollapsingHeader, useScrollOffset } from './CollapsingHeader';
+import { HEADER_HEIGHT, ScreenFrame } from './ScreenFrame';
 import { Text } from './Text';
-
-/** The scroll offsets between which the large title gives way to the small one. */
-const COLLAPSE_RANGE = [24, 48];
 
 interface TitleProps {
   title: string;
@@ -25,27 +23,16 @@ interface ScreenProps extends TitleProps {
   footer?: ReactNode;
 }
 
-function useScrollOffset(): [SharedValue<number>, (event: NativeSyntheticEvent<NativeScrollEvent>) => void] {
-  const offset = useSharedValue(0);
-  return [offset, (event) => offset.set(event.nativeEvent.contentOffset.y)];
-}
-
-function CompactHeader({ title, action, isTab, offset }: TitleProps & { offset: SharedValue<number> }): ReactNode {
+function TitleHeader({ title, action, isTab, offset }: TitleProps & { offset: SharedValue<number> }): ReactNode {
   const styles = useStyles();
-  const fade = useAnimatedStyle(() => ({ opacity: interpolate(offset.get(), COLLAPSE_RANGE, [0, 1], 'clamp') }));
   return (
-    <View style={isTab && styles.floatingHeader}>
-      <Animated.View style={[styles.headerBackground, fade]} />
-      <HeaderBar>
-        {!isTab && <BackButton />}
-        <Animated.View aria-hidden style={[styles.compactTitle, fade]}>
-          <Text variant="subheading" numberOfLines={1}>
-            {title}
-          </Text>
-        </Animated.View>
-        {action ? <View style={styles.action}>{action}</View> : null}
-      </HeaderBar>
-    </View>
+    <CollapsingHeader
+      title={title}
+      action={action}
+      hasBackButton={!isTab}
+      offset={offset}
+      style={isTab && styles.floatingHeader}
+    />
   );
 }
 
@@ -71,7 +58,7 @@ export function Screen({ children, footer, ...titleProps }: PropsWithChildren<Sc
   const [offset, handleScroll] = useScrollOffset();
   return (
     <ScreenFrame footer={footer}>
-      <CompactHeader {...titleProps} offset={offset} />
+      <TitleHeader {...titleProps} offset={offset} />
       <ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}
@@ -97,7 +84,7 @@ export function ListScreen<Item>({ list, header, footer, ...titleProps }: ListSc
   const [offset, handleScroll] = useScrollOffset();
   return (
     <ScreenFrame footer={footer}>
-      <CompactHeader {...titleProps} offset={offset} />
+      <TitleHeader {...titleProps} offset={offset} />
       <FlashList
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
@@ -120,18 +107,8 @@ function ItemGap(): ReactNode {
   return <View style={useStyles().itemGap} />;
 }
 
-const useStyles = defineStyles((colors) => ({
+const useStyles = defineStyles(() => ({
   floatingHeader: { zIndex: 1, marginBottom: -HEADER_HEIGHT, pointerEvents: 'box-none' },
-  headerBackground: {
-    position: 'absolute',
-    inset: 0,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
-  compactTitle: { flex: 1, pointerEvents: 'none' },
-  action: { maxWidth: '55%', flexDirection: 'row', gap: space.sm },
   largeTitle: { paddingBottom: space.xs },
   tabTitle: { paddingTop: 10 },
   subtitle: { fontSize: 13, lineHeight: 18 },

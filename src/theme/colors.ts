@@ -34,7 +34,7 @@ const LIGHT_COLORS: typeof DARK_COLORS = {
 };
 
 export const SCHEME_COLORS = { dark: DARK_COLORS, light: LIGHT_COLORS };
-export const BACKDROP_COLOR = '#04060BB3';
+export const BACKDROP_COLOR = '#04060B99';
 
 export type Colors = typeof DARK_COLORS & { accent: string };
 export type ColorName = keyof Colors;

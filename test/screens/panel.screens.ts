@@ -11,9 +11,9 @@ captureScreen('list', async ({ page, app, account, createSimulator }) => {
 
 for (const type of ['vehicle', 'watch', 'pet'] as const) {
   captureScreen(type, async ({ page, app, account }) => {
-    await account.createDevice(type, { name: 'Selected unit' });
+    await account.createDevice(type, { name: `Selected ${type}` });
     await openPanel(app);
-    await page.getByRole('dialog').getByText('Selected unit').click();
+    await page.getByRole('dialog').getByText(`Selected ${type}`).click();
     await expect(page.getByRole('radio', { name: 'School' })).toBeVisible();
   });
 }

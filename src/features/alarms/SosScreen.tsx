@@ -31,6 +31,11 @@ function getCallableNumber(device: Device | null | undefined): string | null {
     : null;
 }
 
+function getCallLabel({ deviceType, deviceName }: Alarm): string {
+  if (deviceType !== 'watch') return 'Call the tracker';
+  return deviceName.length > MAX_LARGE_NAME_LENGTH ? 'Call the watch' : `Call ${deviceName}`;
+}
+
 function SosHeading({ alarm, now }: { alarm: Alarm; now: number }): ReactNode {
   const styles = useStyles();
   return (
@@ -86,7 +91,7 @@ function SosAlert({ alarm }: { alarm: Alarm }): ReactNode {
       <View style={styles.footer}>
         {phoneNumber && (
           <Button
-            label={alarm.deviceType === 'watch' ? `Call ${alarm.deviceName}` : 'Call the tracker'}
+            label={getCallLabel(alarm)}
             icon="call"
             style={styles.callButton}
             onPress={() => acknowledgeAndRun(() => callNumber(phoneNumber))}

@@ -7,8 +7,8 @@ import { useUnits } from '@/api/profile';
 import type { Device } from '@/api/types';
 import { Button, ButtonRow, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CollapsingHeader, useScrollOffset } from '@/components/CollapsingHeader';
 import { Icon } from '@/components/Icon';
-import { BackButton, HeaderBar } from '@/components/ScreenFrame';
 import { StatRow, type Stat } from '@/components/StatRow';
 import { Text } from '@/components/Text';
 import { useCurrentDevice } from '@/features/devices/DeviceLayout';
@@ -24,6 +24,8 @@ import { DeviceMenu } from './DeviceMenu';
 import { DeviceTiles } from './DeviceTiles';
 import { HeroMap } from './HeroMap';
 import { StatusBanners } from './StatusBanners';
+
+const HEADER_FADE_START_OFFSET = 120;
 
 function DeviceStats({ device, now }: { device: Device; now: number }): ReactNode {
   const units = useUnits();
@@ -56,13 +58,19 @@ export function DeviceHomeScreen(): ReactNode {
   const units = useUnits();
   const now = useNow(10_000);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [scrollOffset, handleScroll] = useScrollOffset();
   const connectionColor = device.online ? 'success' : 'textMuted';
   const fixAge = device.lastFixAt && formatTimeAgo(device.lastFixAt, now);
   const openLiveMap = (): void => router.push(`/devices/${device.id}/map`);
 
   return (
     <View style={styles.screen}>
-      <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}>
+      <ScrollView
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        bounces={false}
+        contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}
+      >
         <HeroMap device={device} now={now} onPress={openLiveMap} />
         <View style={styles.content}>
           <View>
@@ -86,13 +94,14 @@ export function DeviceHomeScreen(): ReactNode {
           <DeviceTiles device={device} />
         </View>
       </ScrollView>
-      <View style={[styles.header, { top: insets.top }]}>
-        <HeaderBar>
-          <BackButton />
-          <View style={styles.spacer} />
-          <IconButton icon="ellipsis-vertical" label="More" onPress={() => setIsMenuOpen(true)} />
-        </HeaderBar>
-      </View>
+      <CollapsingHeader
+        title={device.name}
+        hasBackButton
+        action={<IconButton icon="ellipsis-vertical" label="More" onPress={() => setIsMenuOpen(true)} />}
+        offset={scrollOffset}
+        fadeStartOffset={HEADER_FADE_START_OFFSET}
+        style={[styles.header, { paddingTop: insets.top }]}
+      />
       <DeviceMenu device={device} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </View>
   );
@@ -100,8 +109,7 @@ export function DeviceHomeScreen(): ReactNode {
 
 const useStyles = defineStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  spacer: { flex: 1, pointerEvents: 'none' },
+  header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   content: { gap: space.md, marginTop: -space.xxl, paddingHorizontal: GUTTER },
   connection: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,9 +17,7 @@ export function OverviewMap({ devices, now }: { devices: Device[]; now: number }
   const cardStyle = useCardStyle();
   const { height } = useWindowDimensions();
   const mapRef = useRef<MapController>(null);
-  const markers = devices
-    .flatMap((device) => getDeviceMarkers(device, now))
-    .map((marker) => ({ ...marker, onPress: () => router.push(`/devices/${marker.id}`) }));
+  const markers = devices.flatMap((device) => getDeviceMarkers(device, now));
   const coordinates = markers.map(({ coordinate }) => coordinate);
 
   const fitMarkers = useEffectEvent(() => mapRef.current?.fitCoordinates(coordinates));
