@@ -205,3 +205,9 @@ def test_reset_clears_the_callers_without_waiting_for_that_reply():
     messages = receive_reply(Reset(DeviceType.VEHICLE), "Restore fuel supply: Success!")
 
     assert (list_frames(messages)[0][9:-6], list_results(messages)[0].outcome) == (b"WHITELIST,#", Outcome.DONE)
+
+
+def test_reset_of_a_collar_is_confirmed_by_the_interval_reply():
+    messages = receive_reply(Reset(DeviceType.PET), "TIMER ACC ON:60s,ACC OFF:60s")
+
+    assert (list_frames(messages), list_results(messages)[0].outcome) == ([], Outcome.DONE)

@@ -60,7 +60,7 @@ def run_command(instruction, *, first_content="LK", ignored_keywords=()):
         (instructions.AddFriend("42"), ["pp,42"]),
         (instructions.RefuseFriend(is_own_list_full=True), ["pp,2"]),
         (instructions.RemoveFriend("42"), ["PPR,42"]),
-        (instructions.Reset(DeviceType.PET), []),
+        (instructions.Reset(DeviceType.PET), ["LISTEN,0", "UPLOAD,60"]),
         (
             CONTACTS,
             [

@@ -1,12 +1,13 @@
 """The state of one GT06 connection."""
 
+from dataclasses import replace
 from datetime import datetime
 from typing import ClassVar
 
 from keepsight.features.commands import instructions
 from keepsight.features.commands.instructions import CommandResult, Instruction, Outcome, OutgoingCommand
 from keepsight.features.commands.models import CommandError
-from keepsight.features.devices.models import DeviceType
+from keepsight.features.devices.models import DEFAULT_REPORT_INTERVAL_S, DeviceType
 from keepsight.features.ingest.telemetry import Telemetry
 from keepsight.features.units.models import WireProtocol
 from keepsight.gateway.protocols.base import Identity, Message, OutgoingFrame, ProtocolError
@@ -49,7 +50,8 @@ class Gt06Session:
 
     def start_command(self, command: OutgoingCommand) -> list[Message]:
         if command.instruction == instructions.Reset(DeviceType.PET):
-            return [CommandResult(command.id, Outcome.DONE)]
+            # A collar has no relay and no callers, but it can be unbound in lost mode.
+            command = replace(command, instruction=instructions.SetReportInterval(DEFAULT_REPORT_INTERVAL_S))
         server_flag = command.sequence % (UNTRACKED_SERVER_FLAG - 1) or 1
         frames = self._encode_instruction(command, _get_first_instruction(command), server_flag)
         if not frames:

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from keepsight.features.commands import instructions
 from keepsight.features.commands.instructions import Contact, Instruction, SilentSlot
-from keepsight.features.devices.models import DeviceType
+from keepsight.features.devices.models import DEFAULT_REPORT_INTERVAL_S, DeviceType
 from keepsight.features.units.models import Capability
 from keepsight.gateway.protocols.watch.escaping import escape_audio
 from keepsight.gateway.protocols.watch.firmware import Firmware, PhoneBookFormat
@@ -65,8 +65,12 @@ def build_steps(instruction: Instruction, firmware: Firmware) -> list[Step] | No
         case instructions.RemoveFriend(friend_wire_id):
             arguments = [friend_wire_id] if Capability.FRIEND_TEXT in firmware.extensions else []
             return _skip_acks([_build_step("PPR", *arguments)])
-        case instructions.Reset(device_type):
-            return _build_reset_steps(firmware.phone_book_format) if device_type is DeviceType.WATCH else []
+        case instructions.Reset(DeviceType.PET):
+            # The collar can be unbound during a listen session or in lost mode.
+            stop_steps = [_build_step("LISTEN", 0)] if Capability.LISTEN in firmware.extensions else []
+            return [*stop_steps, _build_step("UPLOAD", DEFAULT_REPORT_INTERVAL_S)]
+        case instructions.Reset():
+            return _build_reset_steps(firmware.phone_book_format)
     return None
 
 
