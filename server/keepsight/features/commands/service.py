@@ -34,7 +34,19 @@ def request_command(session: Session, *, share: DeviceShare, sender: User, reque
     params = request.params.model_dump(exclude_none=True)
     if params.keys() != handler.public_params:
         raise InvalidInputError(f"kind={request.kind} takes params={sorted(handler.public_params)}", field="params")
+    # Every member may locate, so repeated requests must not fill the queue ahead of the owner's commands.
+    if request.kind is CommandKind.LOCATE and (queued := _find_queued_locate(session, share)):
+        return queued
     return queue_command(session, device=share.device, kind=request.kind, params=params, sender=sender)
+
+
+def _find_queued_locate(session: Session, share: DeviceShare) -> Command | None:
+    return session.scalar(
+        select(Command)
+        .filter_by(device_id=share.device_id, sender_id=share.user_id, kind=CommandKind.LOCATE)
+        .where(Command.state == CommandState.QUEUED, Command.expires_at > get_current_time())
+        .limit(1)
+    )
 
 
 def list_commands(session: Session, *, device: Device, kinds: Sequence[CommandKind] = ()) -> Sequence[Command]:

@@ -195,3 +195,10 @@ def test_answered_reset_is_sent_again_only_if_it_was_refused(owner, vehicle, out
     reconnect_device(vehicle)
 
     assert acknowledge_commands(vehicle) == expected
+
+
+def test_repeated_locate_requests_queue_one_command(owner, vehicle):
+    for _ in range(3):
+        request_command(owner, vehicle, "locate")
+
+    assert len(acknowledge_commands(vehicle)) == 1
