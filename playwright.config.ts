@@ -37,7 +37,7 @@ export default defineConfig({
   webServer: webServers,
   globalSetup: './test/e2e/support/build-bundle.ts',
   fullyParallel: true,
-  workers: Number(process.env.E2E_WORKER_COUNT ?? 1),
+  workers: Number(process.env.E2E_WORKER_COUNT ?? 2),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },
