@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from itertools import combinations, pairwise
 
 EARTH_RADIUS_M = 6_371_008.8
-METERS_PER_DEGREE = EARTH_RADIUS_M * math.pi / 180
+RADIANS_PER_DEGREE = math.pi / 180
+METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE
 
 Point = tuple[float, float]
 """Latitude, then longitude."""
@@ -13,14 +14,12 @@ Segment = tuple[Point, Point]
 
 
 def compute_distance_m(start_lat: float, start_lon: float, end_lat: float, end_lon: float) -> float:
-    """Return the haversine distance."""
-    haversine = (
-        math.sin(math.radians(end_lat - start_lat) / 2) ** 2
-        + math.cos(math.radians(start_lat))
-        * math.cos(math.radians(end_lat))
-        * math.sin(math.radians(end_lon - start_lon) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(1.0, haversine)))
+    """Return the haversine distance. A day's track calls this 26,000 times, so it makes as few calls as it can."""
+    lat_sine = math.sin((end_lat - start_lat) * RADIANS_PER_DEGREE / 2)
+    lon_sine = math.sin((end_lon - start_lon) * RADIANS_PER_DEGREE / 2)
+    cosine_product = math.cos(start_lat * RADIANS_PER_DEGREE) * math.cos(end_lat * RADIANS_PER_DEGREE)
+    haversine = lat_sine * lat_sine + cosine_product * lon_sine * lon_sine
+    return 2 * EARTH_RADIUS_M * (math.asin(math.sqrt(haversine)) if haversine < 1 else math.pi / 2)
 
 
 def wrap_longitude(lon: float) -> float:
