@@ -97,8 +97,8 @@ test('requests the next page with its cursor at the end of the list', async () =
   expect(getPage.mock.calls.map(([{ query }]) => query.cursor)).toEqual([undefined, 'page-2']);
 });
 
-test('renders only the visible part of a long feed', async () => {
-  const items = Array.from({ length: 500 }, (_, index) => createAlarm({ id: `alarm-${index}` }));
+test('renders only the visible part of 5,000 alarms', async () => {
+  const items = Array.from({ length: 5000 }, (_, index) => createAlarm({ id: `alarm-${index}` }));
   mockRoute('get', '/alarms', { items, nextCursor: null });
 
   await renderApp('/alarms');
