@@ -45,7 +45,7 @@ def test_text_is_relayed_with_the_name_of_its_sender(mila, noah, watch_link):
     assert acknowledge_commands(noah) == [ShowText("Mila: Park? 🌳")]
 
 
-def test_text_to_a_stranger_is_refused(mila, noah):
+def test_text_to_a_non_friend_is_refused(mila, noah):
     assert send_text(mila, noah) is False
     assert acknowledge_commands(noah) == []
 
