@@ -29,15 +29,11 @@ def create_random_imei() -> str:
     return build_imei(RESERVED_SERIAL_COUNT + secrets.randbelow(SERIAL_COUNT - RESERVED_SERIAL_COUNT))
 
 
-@dataclass(frozen=True)
-class UnitSpec:
+class UnitIdentity:
+    """Derives how a simulated unit connects from the `imei` and the `type` of a subclass."""
+
     imei: str
     type: DeviceType
-    name: str
-    coordinate: Coordinate = HOME
-    dialect: CommandDialect = CommandDialect.CONCOX
-    has_extensions: bool = True
-    is_moving: bool = False
 
     @property
     def protocol(self) -> WireProtocol:
@@ -50,6 +46,17 @@ class UnitSpec:
     @property
     def unit_id(self) -> str:
         return get_unit_id(self.protocol, self.wire_id)
+
+
+@dataclass(frozen=True)
+class UnitSpec(UnitIdentity):
+    imei: str
+    type: DeviceType
+    name: str
+    coordinate: Coordinate = HOME
+    dialect: CommandDialect = CommandDialect.CONCOX
+    has_extensions: bool = True
+    is_moving: bool = False
 
 
 @dataclass(frozen=True)
